@@ -1,0 +1,23 @@
+import {defineTable} from './table';
+
+export const formQueries = connection => {
+  const {select, rows} = defineTable(connection, 'Form', {
+    plain: `id title issuer category status statusBeforeArchive dueDate notes
+      suggestedTitle suggestedCategory pageCount ocrState readinessScore
+      missingCount possibleCount fieldsToReview attachmentConfidence
+      suggestedStatus checkedWith submittedAt createdAt updatedAt`,
+    flags: `titleTyped detailsSaved signatureExpected signatureDetected
+      signatureWaived`,
+    json: 'scoreLines inkQuestion nextStep',
+  });
+  const ids = async (rest, params) =>
+    (await select(rest, params, ['id'])).map(({id}) => id);
+
+  return {
+    ...rows,
+    allIds: () => ids('ORDER BY serial'),
+    /** Forms changed since their last check, or checked by older rules. */
+    idsCheckedBefore: rulesVersion =>
+      ids('WHERE checkedWith < ?', [rulesVersion]),
+  };
+};

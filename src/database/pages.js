@@ -1,0 +1,46 @@
+import {defineTable} from './table';
+
+const BULKY = ['findings', 'widgets', 'ocrText', 'lines'];
+
+export const pageQueries = connection => {
+  const {select, rows} = defineTable(connection, 'Page', {
+    plain: `id formId index sourcePath sourceName sourcePage kind turn textTurn
+      width height readState readAttempts ocrConfidence ocrText`,
+    flags: 'turnedByUser dark markedFine',
+    json: 'fineFields findings widgets lines',
+  });
+  const light = rows.columns.filter(column => !BULKY.includes(column));
+
+  return {
+    ...rows,
+    BULKY,
+    /** A form's pages in order, with only those bulky columns that are named. */
+    ofForm: (formId, bulky = []) =>
+      select(
+        'WHERE formId = ? ORDER BY "index"',
+        [formId],
+        [...light, ...bulky],
+      ),
+    /** The first unread page of the form that the user touched last. */
+    nextUnread: async () => {
+      const [page] = await select(
+        `WHERE readState = 'pending' AND formId = (
+          SELECT id FROM Form
+          WHERE id IN (SELECT formId FROM Page WHERE readState = 'pending')
+          ORDER BY +updatedAt DESC, serial LIMIT 1)
+        ORDER BY "index" LIMIT 1`,
+        [],
+        light,
+      );
+      return page ?? null;
+    },
+  };
+};
+
+export const stagedPageQueries = connection => {
+  const {select, rows} = defineTable(connection, 'StagedPage', {
+    plain: `id fileKey index sourcePath sourceName sourcePage kind turn
+      width height`,
+  });
+  return {...rows, all: () => select('ORDER BY "index"')};
+};
