@@ -1,0 +1,91 @@
+import {CATEGORY_DEFAULTS} from '../rules/categories';
+import {findTypedMentions} from './findMentions';
+
+export const PROOF_KINDS = [
+  'id_copy',
+  'proof_of_address',
+  'receipt',
+  'payment_proof',
+  'guardian_signature',
+  'supporting_attachment',
+  'signed_supporting_page',
+];
+
+const OFF_PAGE = {pageId: null, page: null};
+
+const fromPages = pages =>
+  pages.map(({id, findings}, index) => ({
+    source: 'page',
+    pageId: id,
+    page: index + 1,
+    mentions: findings?.mentions ?? [],
+  }));
+
+const fromTyped = (source, text) => ({
+  source,
+  ...OFF_PAGE,
+  mentions: text ? findTypedMentions(text) : [],
+});
+
+const fromCategory = category => ({
+  source: 'category',
+  ...OFF_PAGE,
+  mentions: (CATEGORY_DEFAULTS.get(category?.toLowerCase()) ?? []).map(
+    kind => ({
+      kind,
+      likelihood: 'possible',
+      rank: 0,
+      sentence: '',
+      start: 0,
+      end: 0,
+      boxes: [],
+    }),
+  ),
+});
+
+const evidenceFor = (kind, found) => {
+  const seen = new Set();
+  return found
+    .filter(({mention}) => mention.kind === kind)
+    .sort((a, b) => b.mention.rank - a.mention.rank || a.order - b.order)
+    .filter(({mention}) => {
+      const wording = mention.sentence.toLowerCase();
+      return !seen.has(wording) && seen.add(wording);
+    })
+    .map(({place, mention}) => ({
+      source: place.source,
+      pageId: place.pageId,
+      page: place.page,
+      sentence: mention.sentence,
+      start: mention.start,
+      end: mention.end,
+      likelihood: mention.likelihood,
+      boxes: mention.boxes,
+    }));
+};
+
+/** One prediction for each kind that is mentioned, in the state the user left it. */
+export const predict = (form, ocrState) => {
+  const hasFailed = ocrState === 'failed';
+  const found = [];
+  [
+    ...(hasFailed ? [] : fromPages(form.pages)),
+    fromTyped('title', form.titleTyped || hasFailed ? form.title : ''),
+    fromTyped('notes', form.notes),
+    fromCategory(form.category),
+  ].forEach(place =>
+    place.mentions.forEach(mention =>
+      found.push({place, mention, order: found.length}),
+    ),
+  );
+
+  return PROOF_KINDS.map(kind => ({kind, evidence: evidenceFor(kind, found)}))
+    .filter(({evidence}) => evidence.length > 0)
+    .map(({kind, evidence}) => ({
+      kind,
+      likelihood: evidence[0].likelihood,
+      triggerText: evidence[0].sentence,
+      state: form.predictions.find(old => old.kind === kind)?.state ?? 'open',
+      evidence,
+    }));
+};

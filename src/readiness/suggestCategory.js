@@ -1,0 +1,12 @@
+import {CATEGORY_WORDS} from './rules/categories';
+import {createFinder} from './text/phrases';
+
+const NAMES = Object.keys(CATEGORY_WORDS);
+const find = createFinder(
+  NAMES.map(name => ({role: name, phrases: CATEGORY_WORDS[name]})),
+);
+
+export const suggestCategory = ({title}) => {
+  const {hits} = find(title ?? '');
+  return NAMES.find(name => hits.some(hit => hit.role === name)) ?? null;
+};
