@@ -1,0 +1,149 @@
+import './polyfills';
+import {AnnotationMode, getDocument, PDFDataRangeTransport} from 'unpdf/pdfjs';
+import AppError from 'utils/AppError';
+import {addTurns} from 'utils/boxes';
+import {measureArtwork} from './artwork';
+import {asksForRendering, isPlaceholder} from './dynamicForm';
+import {runsOf} from './runs';
+import {widgetsOf} from './widgets';
+
+// The phone decodes each read from base64 on the JavaScript thread.
+const LARGEST_READ = 384 * 1024;
+
+// PDF.js only reads here: it draws nothing, fetches nothing and decodes no image.
+const OPTIONS = {
+  disableAutoFetch: true,
+  disableStream: true,
+  disableFontFace: true,
+  useSystemFonts: false,
+  useWorkerFetch: false,
+  useWasm: false,
+  isOffscreenCanvasSupported: false,
+  isImageDecoderSupported: false,
+  maxImageSize: 0,
+  verbosity: 0,
+};
+
+const readRange = async (files, path, start, end) => {
+  const bytes = new Uint8Array(end - start);
+  for (let position = start; position < end; position += LARGEST_READ) {
+    const length = Math.min(LARGEST_READ, end - position);
+    bytes.set(await files.read(path, {position, length}), position - start);
+  }
+  return bytes;
+};
+
+const refuse = cause => {
+  const locked = cause?.name === 'PasswordException';
+  throw new AppError(locked ? 'pdfLocked' : 'pdfDamaged', {cause});
+};
+
+export const openDocument = async (files, path) => {
+  const waiting = new Set();
+  let failure = null;
+  let bytesHeld = 0;
+  let pdf = null;
+  const readToOpen = [];
+
+  // PDF.js cannot be told that a read failed, and would wait for it for ever.
+  const fail = error => {
+    failure ??= error;
+    waiting.forEach(reject => reject(failure));
+  };
+  const guard = work =>
+    new Promise((resolve, reject) => {
+      if (failure) {
+        throw failure;
+      }
+      waiting.add(reject);
+      work()
+        .catch(refuse)
+        .then(resolve, reject)
+        .then(() => waiting.delete(reject));
+    });
+
+  const range = new PDFDataRangeTransport(await files.size(path), null);
+  range.requestDataRange = (start, end) => {
+    bytesHeld += end - start;
+    readRange(files, path, start, end)
+      .then(bytes => {
+        if (!pdf && bytes.length <= LARGEST_READ) {
+          readToOpen.push(bytes.slice());
+        }
+        return failure || range.onDataRange(start, bytes);
+      })
+      .catch(fail);
+  };
+  const task = getDocument({...OPTIONS, range});
+  const close = () => {
+    fail(new Error('The PDF was closed'));
+    task.destroy().catch(() => {});
+  };
+
+  pdf = await guard(() => task.promise).catch(error => {
+    close();
+    throw error;
+  });
+
+  const withPage = (index, work) =>
+    guard(async () => {
+      const page = await pdf.getPage(index + 1);
+      try {
+        return await work(page);
+      } finally {
+        page.cleanup();
+      }
+    });
+
+  return {
+    pageCount: pdf.numPages,
+    close,
+
+    /** PDF.js keeps every range that it has read until the document closes. */
+    bytesHeld: () => bytesHeld,
+
+    /** Whether the pages only stand in for an XFA form that Adobe Reader draws. */
+    isDynamic: () =>
+      guard(async () => {
+        const {info} = await pdf.getMetadata();
+        const onlyXfa = info.IsXFAPresent && !info.IsAcroFormPresent;
+        return (
+          pdf.numPages === 1 &&
+          (onlyXfa || readToOpen.some(asksForRendering)) &&
+          isPlaceholder(await pdf.getPage(1))
+        );
+      }),
+
+    sizeOf: index =>
+      withPage(index, page => {
+        const {width, height} = page.getViewport({scale: 1});
+        return {width, height};
+      }),
+
+    /** A page's size, runs of text and widgets, as it shows after `turn`. */
+    contentOf: (index, turn = 0) =>
+      withPage(index, async page => {
+        const rotation = addTurns(page.rotate, turn);
+        const viewport = page.getViewport({scale: 1, rotation});
+        const [text, annotations] = await Promise.all([
+          page.getTextContent(),
+          page.getAnnotations(),
+        ]);
+        return {
+          width: viewport.width,
+          height: viewport.height,
+          runs: runsOf(text, viewport),
+          widgets: widgetsOf(annotations, viewport),
+        };
+      }),
+
+    /** What a page shows besides text. This costs as much again as its text. */
+    artworkOf: index =>
+      withPage(index, async page =>
+        measureArtwork(
+          await page.getOperatorList({annotationMode: AnnotationMode.DISABLE}),
+          page.view,
+        ),
+      ),
+  };
+};

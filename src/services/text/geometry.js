@@ -1,0 +1,60 @@
+import {clamp, turnBox} from 'utils/boxes';
+
+// Boxes are stored, and four places are finer than a pixel.
+export const round = value => Math.round(value * 1e4) / 1e4 + 0;
+
+export const radiansOf = degrees => (degrees * Math.PI) / 180;
+
+/** The turn of 0, 90, 180 or 270 that is nearest to an angle. */
+export const nearestTurn = angle =>
+  (((Math.round(angle / 90) % 4) + 4) % 4) * 90;
+
+export const quantile = (values, share) =>
+  Float64Array.from(values).sort()[Math.floor(values.length * share)];
+
+export const sumOf = (items, measure) =>
+  items.reduce((sum, item) => sum + measure(item), 0);
+
+export const lengthOf = runs => sumOf(runs, run => run.text.length);
+
+export const groupBy = (items, keyOf) => {
+  const groups = new Map();
+  items.forEach(item => {
+    const key = keyOf(item);
+    if (groups.has(key)) {
+      groups.get(key).push(item);
+    } else {
+      groups.set(key, [item]);
+    }
+  });
+  return Array.from(groups.values());
+};
+
+/** The box between two corners, in 0-1 of a page and cut off at its edges. */
+export const boxWithin = ({width, height}, x0, y0, x1, y1) => {
+  const x = round(clamp(Math.min(x0, x1) / width, 0, 1));
+  const y = round(clamp(Math.min(y0, y1) / height, 0, 1));
+  return {
+    x,
+    y,
+    w: round(clamp(Math.max(x0, x1) / width, x, 1) - x),
+    h: round(clamp(Math.max(y0, y1) / height, y, 1) - y),
+  };
+};
+
+export const turnStoredBox = (box, turn) => {
+  const {x, y, w, h} = turnBox(box, turn);
+  return {x: round(x), y: round(y), w, h};
+};
+
+/** The edges around things that have `left`, `right`, `top` and `bottom`. */
+export const boundsOf = items => {
+  let {left, right, top, bottom} = items[0];
+  for (let at = 1; at < items.length; at++) {
+    left = Math.min(left, items[at].left);
+    right = Math.max(right, items[at].right);
+    top = Math.min(top, items[at].top);
+    bottom = Math.max(bottom, items[at].bottom);
+  }
+  return {left, right, top, bottom};
+};

@@ -1,0 +1,57 @@
+import {addTurns, turnBox} from 'utils/boxes';
+import {lengthOf, sumOf} from './geometry';
+import {runsOfRecognized} from './recognizedRuns';
+
+const OTHER_TURNS = [90, 270, 180];
+const SURE = 0.6;
+const FEWEST_CHARACTERS = 20;
+// Another turn must read this many times as much, so that noise turns no page.
+const CLEARLY_BETTER = 1.5;
+const WORD = /[^\s\d!-/:-@[-`{-~]{3}/;
+
+export const confidenceOf = runs =>
+  sumOf(runs, run => run.confidence * run.text.length) / (lengthOf(runs) || 1);
+
+const sureLengthOf = runs =>
+  lengthOf(runs.filter(run => run.confidence >= SURE && WORD.test(run.text)));
+
+export const hasSureText = runs => sureLengthOf(runs) >= FEWEST_CHARACTERS;
+
+const isGoodRead = runs => hasSureText(runs) && confidenceOf(runs) >= SURE;
+
+const turnBack = (run, turned, turn, picture) => {
+  const {x, y} = turnBox(
+    {x: run.x / turned.width, y: run.y / turned.height, w: 0, h: 0},
+    addTurns(0, -turn),
+  );
+  return {
+    ...run,
+    x: x * picture.width,
+    y: y * picture.height,
+    angle: run.angle - turn,
+  };
+};
+
+/** The runs on a picture, in its pixels. After a poor read it tries the other turns. */
+export const recognizeRuns = async ({images, recognizer, storage}, picture) => {
+  const recognize = async ({path}) =>
+    runsOfRecognized((await recognizer.recognize(path)).lines);
+
+  let best = await recognize(picture);
+  for (const turn of OTHER_TURNS) {
+    if (isGoodRead(best)) {
+      break;
+    }
+    const turned = await storage.writing(() => images.turn(picture, turn));
+    const runs = await recognize(turned).finally(() =>
+      storage.discard(turned.path),
+    );
+    if (
+      hasSureText(runs) &&
+      sureLengthOf(runs) > CLEARLY_BETTER * sureLengthOf(best)
+    ) {
+      best = runs.map(run => turnBack(run, turned, turn, picture));
+    }
+  }
+  return best;
+};

@@ -1,0 +1,56 @@
+import {groupBy, lengthOf} from './geometry';
+import {isGibberish} from './gibberish';
+import {cleanText, isSymbolFont, symbolFor} from './symbols';
+
+// Bold and shadows are faked by drawing text again, this many text sizes away.
+const OVERPRINT = 0.15;
+const OVERPRINT_CELL = 4;
+
+const withoutOverprints = runs => {
+  const cells = new Map();
+  return runs.filter(run => {
+    const reach = Math.min(
+      OVERPRINT * run.size,
+      run.length / 2,
+      OVERPRINT_CELL / 2,
+    );
+    const column = Math.round(run.x / OVERPRINT_CELL);
+    const row = Math.round(run.y / OVERPRINT_CELL);
+    for (let x = column - 1; x <= column; x++) {
+      for (let y = row - 1; y <= row; y++) {
+        const other = cells.get(x * 8192 + y);
+        if (
+          other?.text === run.text &&
+          Math.abs(other.x - run.x) <= reach &&
+          Math.abs(other.y - run.y) <= reach
+        ) {
+          return false;
+        }
+      }
+    }
+    const x = Math.floor(run.x / OVERPRINT_CELL);
+    cells.set(x * 8192 + Math.floor(run.y / OVERPRINT_CELL), run);
+    return true;
+  });
+};
+
+/**
+ * Sorts a PDF's runs into those that are real text, which it cleans, and
+ * `garbled`, the number of characters in fonts with a bad map.
+ */
+export const siftTextLayer = runs => {
+  let garbled = 0;
+  groupBy(runs, run => run.font).forEach(own => {
+    let clean = cleanText;
+    if (isSymbolFont(own)) {
+      clean = symbolFor;
+    } else if (isGibberish(own.map(run => run.text).join(' '))) {
+      garbled += lengthOf(own);
+      clean = () => '';
+    }
+    own.forEach(run => {
+      run.text = clean(run.text);
+    });
+  });
+  return {runs: withoutOverprints(runs.filter(run => run.text)), garbled};
+};
