@@ -1,0 +1,24 @@
+import {Mutex} from 'async-mutex';
+import ReceiveSharingIntent from 'react-native-receive-sharing-intent';
+import {fromProvider} from '../incomingFile';
+
+const toIncoming = ({contentUri, fileName, fileSize}) =>
+  fromProvider({uri: contentUri, name: fileName, size: fileSize});
+
+/**
+ * Android. The library takes the activity's intent now and on each return to
+ * the front, which a share causes even when the app is in front already.
+ */
+export const watchIntents = onShare => {
+  const turns = new Mutex();
+  const deliver = incoming => turns.runExclusive(() => onShare(incoming));
+
+  ReceiveSharingIntent.getReceivedFiles(
+    items => {
+      if (items.length) {
+        deliver(items.filter(item => item.contentUri).map(toIncoming));
+      }
+    },
+    () => deliver([]),
+  );
+};
