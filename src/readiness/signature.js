@@ -1,5 +1,27 @@
+import {isCaption} from './text/sentences';
+
 /** How strongly a page calls for a signature. */
-export const SIGNING = {none: 0, mentioned: 1, otherLine: 2, ownLine: 3};
+const SIGNING = {none: 0, mentioned: 1, otherLine: 2, ownLine: 3};
+
+const rateSentence = (sentence, isForOffice) => {
+  const {says, hits, paragraph} = sentence;
+  if (!says.sign) {
+    return SIGNING.none;
+  }
+  if (!isCaption(sentence)) {
+    return SIGNING.mentioned;
+  }
+  const isAnothers =
+    isForOffice(paragraph.box) ||
+    hits.some(hit => hit.kind === 'signed_supporting_page');
+  return isAnothers ? SIGNING.otherLine : SIGNING.ownLine;
+};
+
+export const rateSigning = (sentences, isForOffice) =>
+  sentences.reduce(
+    (best, sentence) => Math.max(best, rateSentence(sentence, isForOffice)),
+    SIGNING.none,
+  );
 
 const signingOf = page => page.findings?.signing ?? SIGNING.none;
 

@@ -1,33 +1,26 @@
-import {between, boxWithin, compact, right} from './geometry';
-import {findMentions, readSentences} from './proofs/findMentions';
-import {SIGNING} from './signature';
+import {findFields} from './fields/findFields';
+import {findOfficeParts} from './officeParts';
+import {findMentions} from './proofs/findMentions';
+import {rateSigning} from './signature';
+import {toParagraphs} from './text/paragraphs';
+import {toRows} from './text/rows';
+import {toSentences} from './text/sentences';
 
 /** Raise this with any change to what `studyPage` finds: stored findings are then remade. */
-export const RULES_VERSION = 1;
+export const RULES_VERSION = 2;
 
-const fieldOf = (line, index) => {
-  const label = line.text.split('_')[0];
-  const end = Math.max(0.9, right(line.box));
-  const blankStart = right(boxWithin(line, 0, label.length));
-  return {
-    key: `line:${index}`,
-    label: label.split('. ').pop().replace(':', '').trim(),
-    box: compact(between(line.box, line.box.x, end)),
-    blank: compact(between(line.box, blankStart, end)),
-    isSignature: /\bsign/i.test(label),
-  };
-};
-
-export const studyPage = ({lines}) => {
-  const sentences = readSentences(lines.map(line => line.text).join(' '));
-  const isSigned = sentences.some(({hits}) =>
-    hits.some(hit => hit.role === 'sign'),
+/** All the text work for one page. The result is plain JSON, made to be stored. */
+export const studyPage = ({lines, widgets = []}) => {
+  const rows = toRows(lines.filter(line => line.text.trim() !== ''));
+  const sentences = toParagraphs(rows).flatMap(toSentences);
+  const isForOffice = findOfficeParts(sentences);
+  // A footer that speaks to the reader often follows the office's box.
+  const forApplicant = sentences.filter(
+    ({paragraph, says}) => says.toReader || !isForOffice(paragraph.box),
   );
   return {
-    mentions: findMentions(sentences),
-    signing: isSigned ? SIGNING.mentioned : SIGNING.none,
-    fields: lines
-      .filter(line => /(:|____)$/.test(line.text.trim()))
-      .map(fieldOf),
+    ...findMentions(forApplicant),
+    signing: rateSigning(sentences, isForOffice),
+    fields: findFields({rows, widgets, isForOffice}),
   };
 };

@@ -1,8 +1,8 @@
 import {CATEGORY_WORDS} from './rules/categories';
-import {createFinder} from './text/phrases';
+import {createPhraseBook} from './text/phrases';
 
 const NAMES = Object.keys(CATEGORY_WORDS);
-const find = createFinder(
+const {find} = createPhraseBook(
   NAMES.map(name => ({role: name, phrases: CATEGORY_WORDS[name]})),
 );
 

@@ -1,27 +1,97 @@
-import {RULES} from '../rules';
-import {createFinder} from '../text/phrases';
+import {BLANK} from '../text/marks';
+import {boxesOf, toSentences} from '../text/sentences';
+import {readWording} from '../text/wording';
+import {judge} from './judge';
+import {findHeadings} from './lists';
 
-const find = createFinder(RULES);
+const WORDS_ON_A_DENSE_PAGE = 80;
+const LONGEST_QUOTED_HEADING = 140;
+const PAGE_FOOT = 0.75;
+const PAGE_HEAD = 0.2;
+const BLANKS = new RegExp(BLANK, 'g');
 
-export const readSentences = text =>
-  (text.match(/[^.?!\n]+[.?!]?/g) ?? [])
-    .map(sentence => sentence.trim())
-    .map(sentence => ({sentence, ...find(sentence)}));
+const tidy = text => text.replace(BLANKS, '____').replace(/\s+/g, ' ');
 
-export const findMentions = sentences =>
-  sentences.flatMap(({sentence, words, hits}) => {
-    const isOrder = hits.some(hit => hit.role === 'order');
-    return hits
-      .filter(hit => hit.kind)
-      .map(({kind, from, to}) => ({
-        kind,
-        likelihood: isOrder ? 'likely' : 'possible',
-        rank: isOrder ? 2 : 1,
-        sentence,
-        start: words[from].start,
-        end: words[to - 1].end,
-        boxes: [],
-      }));
+const quoteHeading = ({text}) => {
+  const whole = tidy(text).replace(/[\s:;.-]{1,4}$/, '');
+  const end = whole.lastIndexOf(' ', LONGEST_QUOTED_HEADING);
+  return whole.length > LONGEST_QUOTED_HEADING
+    ? `${whole.slice(0, end)}…: `
+    : `${whole}: `;
+};
+
+/** A list item's mention, quoted after the heading of its list. */
+export const underHeading = (mention, quote) => ({
+  ...mention,
+  sentence: quote + mention.sentence,
+  start: quote.length + mention.start,
+  end: quote.length + mention.end,
+});
+
+const mentionsIn = (sentence, heading, page) => {
+  const {text, words} = sentence;
+  return judge(sentence, heading, page).map(
+    ({kind, likelihood, rank, from, to}) => ({
+      kind,
+      likelihood,
+      rank,
+      sentence: tidy(text),
+      start: tidy(text.slice(0, words[from].start)).length,
+      end: tidy(text.slice(0, words[to - 1].end)).length,
+      boxes: boxesOf(sentence),
+    }),
+  );
+};
+
+/** What the items at the top of a page ask for, should a list run on to them. */
+const findRunOn = (sentences, page) => {
+  const first = sentences.findIndex(({paragraph}) => paragraph.marker);
+  const box = sentences[first]?.paragraph.box;
+  if (!box || box.y > PAGE_HEAD) {
+    return [];
+  }
+  const heading = {...readWording('Submit:'), paragraph: {box}};
+  const {headings} = findHeadings([heading, ...sentences.slice(first)]);
+  return sentences
+    .filter(sentence => headings.get(sentence) === heading)
+    .flatMap(sentence => mentionsIn(sentence, heading, page));
+};
+
+/**
+ * The proofs that a page mentions. `openList` is the heading of a list that
+ * reaches the foot of the page; the next page's `runOn` counts only after one.
+ */
+export const findMentions = sentences => {
+  const page = {
+    isDense:
+      sentences.reduce((sum, {words}) => sum + words.length, 0) >
+      WORDS_ON_A_DENSE_PAGE,
+    isForAnyAge: sentences.some(({says}) => says.ifMinor),
+    paysOut: sentences.some(({says}) => says.payout),
+  };
+  const {headings, openList} = findHeadings(sentences);
+  const asking = new Set();
+  const mentions = sentences.flatMap(sentence => {
+    const heading = headings.get(sentence);
+    const found = mentionsIn(sentence, heading, page);
+    if (found.length > 0) {
+      asking.add(heading ?? sentence);
+    }
+    return heading && !sentence.says.send
+      ? found.map(mention => underHeading(mention, quoteHeading(heading)))
+      : found;
   });
+  const runsOn = openList?.bottom > PAGE_FOOT && asking.has(openList.heading);
+  return {
+    mentions,
+    openList: runsOn ? quoteHeading(openList.heading) : null,
+    runOn: findRunOn(sentences, page),
+  };
+};
 
-export const findTypedMentions = text => findMentions(readSentences(text));
+/** The proofs that a title or the notes mention. */
+export const findTypedMentions = typed =>
+  typed
+    .split('\n')
+    .flatMap(text => toSentences({text, spans: []}))
+    .flatMap(sentence => mentionsIn(sentence, undefined, {isTyped: true}));

@@ -1,5 +1,5 @@
 import {CATEGORY_DEFAULTS} from '../rules/categories';
-import {findTypedMentions} from './findMentions';
+import {findTypedMentions, underHeading} from './findMentions';
 
 export const PROOF_KINDS = [
   'id_copy',
@@ -13,12 +13,19 @@ export const PROOF_KINDS = [
 
 const OFF_PAGE = {pageId: null, page: null};
 
+const mentionsOn = ({mentions, runOn}, openList) =>
+  openList
+    ? [...runOn.map(mention => underHeading(mention, openList)), ...mentions]
+    : mentions;
+
 const fromPages = pages =>
   pages.map(({id, findings}, index) => ({
     source: 'page',
     pageId: id,
     page: index + 1,
-    mentions: findings?.mentions ?? [],
+    mentions: findings
+      ? mentionsOn(findings, pages[index - 1]?.findings?.openList)
+      : [],
   }));
 
 const fromTyped = (source, text) => ({

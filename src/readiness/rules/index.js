@@ -1,13 +1,15 @@
-const named = (kind, phrases) => ({role: 'named', kind, phrases});
+import {createPhraseBook} from '../text/phrases';
+import {CUES} from './cues';
+import {EXCEPTIONS} from './exceptions';
+import {PAPERS} from './papers';
+import {SIGN_WORDS, SIGNERS} from './signers';
 
-export const RULES = [
-  named('id_copy', ['photo id', 'identity document']),
-  named('proof_of_address', ['proof of residence|address', 'utility bill']),
-  named('receipt', ['receipt|invoice']),
-  named('payment_proof', ['payment', 'fee paid']),
-  named('guardian_signature', ['parent|guardian signature', 'under 18']),
-  named('supporting_attachment', ['attach|enclose', 'supporting document']),
-  named('signed_supporting_page', ['sign each page', 'signed declaration']),
-  {role: 'order', phrases: ['must|required|attach|enclose|submit|provide']},
-  {role: 'sign', phrases: ['sign|signed|signature|undersigned']},
-];
+const tablesOf = (groups, kind) =>
+  Object.entries(groups).map(([role, phrases]) => ({role, kind, phrases}));
+
+export const PHRASE_BOOK = createPhraseBook([
+  ...Object.entries({...PAPERS, ...SIGNERS}).flatMap(([kind, groups]) =>
+    tablesOf(groups, kind),
+  ),
+  ...tablesOf({...CUES, ...EXCEPTIONS, sign: SIGN_WORDS}),
+]);

@@ -1,61 +1,105 @@
-import {eachWord, stemOf} from './words';
+import {createWordReader, stemOf} from './words';
 
-const GAPS = {'..': 3, '...': 8};
+/*
+ * A phrase is words parted by spaces. Case, plurals and punctuation are ignored.
+ *
+ *   id|passport   either word         your?   a word that may be left out
+ *   ..            up to 3 words       ...     up to 8 words
+ *   ^             the sentence starts here (first) or ends here (last)
+ */
+const GAPS = new Map([
+  ['..', 3],
+  ['...', 8],
+]);
+const EDGE = '^';
 
-const compile = phrase =>
-  phrase.split(' ').map(part => ({
-    gap: GAPS[part] ?? 0,
-    isOptional: part.endsWith('?'),
-    stems: new Set(part.replace('?', '').split('|').map(stemOf)),
-  }));
+const slotOf = part => ({
+  gap: GAPS.get(part) ?? 0,
+  isEdge: part === EDGE,
+  isOptional: part.endsWith('?'),
+  stems: new Set(part.replace('?', '').split('|').map(stemOf)),
+});
 
-const matchFrom = (slots, slotIndex, words, at) => {
-  const slot = slots[slotIndex];
-  if (!slot) {
+/** Where the rest of a phrase ends when matched from a word, or -1. */
+const matchFrom = (slots, index, words, at) => {
+  if (index === slots.length) {
     return at;
   }
+  const slot = slots[index];
   let end = -1;
   if (slot.gap) {
     for (let skip = 0; skip <= slot.gap && end < 0; skip++) {
-      end = matchFrom(slots, slotIndex + 1, words, at + skip);
+      end = matchFrom(slots, index + 1, words, at + skip);
     }
-  } else if (at < words.length && slot.stems.has(words[at].stem)) {
-    end = matchFrom(slots, slotIndex + 1, words, at + 1);
+  } else if (at >= words.length) {
+    end = slot.isEdge ? words.length : -1;
+  } else if (slot.stems.has(words[at].stem)) {
+    end = matchFrom(slots, index + 1, words, at + 1);
   }
   return end < 0 && slot.isOptional
-    ? matchFrom(slots, slotIndex + 1, words, at)
+    ? matchFrom(slots, index + 1, words, at)
     : end;
 };
 
-/** Turns tables of `{phrases, ...meaning}` into a function that finds them in a text. */
-export const createFinder = tables => {
+const compile = tables => {
+  const slotsByPart = new Map();
+  const vocabulary = new Set();
+  const sharedSlot = part => {
+    if (!slotsByPart.has(part)) {
+      slotsByPart.set(part, slotOf(part));
+      slotsByPart.get(part).stems.forEach(stem => vocabulary.add(stem));
+    }
+    return slotsByPart.get(part);
+  };
   const byFirstWord = new Map();
-  tables.forEach(({phrases, ...rule}) =>
-    phrases
-      .map(compile)
-      .forEach(slots =>
-        slots[0].stems.forEach(stem =>
-          byFirstWord.set(stem, [
-            ...(byFirstWord.get(stem) ?? []),
-            {slots, rule},
-          ]),
-        ),
-      ),
-  );
-  return text => {
-    const words = [];
-    eachWord(text, (word, start) =>
-      words.push({stem: stemOf(word), start, end: start + word.length}),
-    );
-    const hits = [];
-    words.forEach(({stem}, from) =>
-      byFirstWord.get(stem)?.forEach(({slots, rule}) => {
-        const to = matchFrom(slots, 1, words, from + 1);
-        if (to > 0) {
-          hits.push({...rule, from, to});
+  tables.forEach(({role, kind, phrases}) =>
+    phrases.forEach(phrase => {
+      const opens = phrase.startsWith(EDGE);
+      const slots = phrase
+        .split(' ')
+        .slice(opens ? 1 : 0)
+        .map(sharedSlot);
+      const entry = {role, kind, slots, opens};
+      slots[0].stems.forEach(stem => {
+        if (!byFirstWord.has(stem)) {
+          byFirstWord.set(stem, []);
         }
-      }),
-    );
+        byFirstWord.get(stem).push(entry);
+      });
+    }),
+  );
+  return {byFirstWord, vocabulary, readWords: createWordReader(vocabulary)};
+};
+
+/**
+ * Turns tables of `{role, kind, phrases}` into a phrase book. `find` returns a
+ * text's words and its hits, `{role, kind, from, to}`, counted in words. Phrases
+ * are looked up by their first word, so the time is linear in the text, and are
+ * compiled on first use, so start-up pays nothing.
+ */
+export const createPhraseBook = tables => {
+  let compiled;
+  const open = () => (compiled ??= compile(tables));
+
+  const find = text => {
+    const {byFirstWord, readWords} = open();
+    const words = readWords(text);
+    const hits = [];
+    for (let from = 0; from < words.length; from++) {
+      const entries = byFirstWord.get(words[from].stem);
+      for (let i = 0; entries && i < entries.length; i++) {
+        const entry = entries[i];
+        const to =
+          entry.opens && from > 0
+            ? -1
+            : matchFrom(entry.slots, 1, words, from + 1);
+        if (to > 0) {
+          hits.push({role: entry.role, kind: entry.kind, from, to});
+        }
+      }
+    }
     return {words, hits};
   };
+
+  return {find, knows: word => open().vocabulary.has(stemOf(word))};
 };

@@ -1,13 +1,31 @@
 const WORD =
   /(?:[a-z]\.){2,4}|[a-z\d\u00c0-\u024f]+(?:['’`][a-z]{1,2}\b|\(e?s\))?|[$£€₹#&]/gi;
-const SYMBOLS = {
-  $: 'dollar',
-  '£': 'dollar',
-  '€': 'dollar',
-  '₹': 'dollar',
-  '#': 'number',
-  '&': 'and',
+const SYMBOLS = {'£': '$', '€': '$', '₹': '$', '#': 'number', '&': 'and'};
+
+// "Submit" gives an order; "includes" only describes.
+const KEEPS_ITS_S = /(?:[sui]s|^(?:includes|provides|shows|sends|does|news))$/;
+
+// Letters that OCR takes for one another, each set folded to one spelling.
+const LOOK_ALIKES = /rn|vv|[l1t0c5]/g;
+const FOLDED = {
+  rn: 'm',
+  vv: 'w',
+  l: 'i',
+  1: 'i',
+  t: 'i',
+  0: 'o',
+  c: 'e',
+  5: 's',
 };
+const SHORT_SLIPS = [
+  ['ld', 'id'],
+  ['1d', 'id'],
+  ['ids', 'id'],
+  ['lf', 'if'],
+  ['l8', '18'],
+  ['ph0to', 'photo'],
+];
+const SHORTEST_MENDED = 6;
 
 /** One spelling for a word: lower case, singular, with no possessive. */
 export const stemOf = word => {
@@ -15,21 +33,58 @@ export const stemOf = word => {
     return SYMBOLS[word] ?? word.toLowerCase();
   }
   const plain = word.toLowerCase().replace(/['’`]s$|\(e?s\)$|['’`.]/g, '');
-  if (plain.length < 4 || !plain.endsWith('s')) {
+  if (plain.length < 4 || !plain.endsWith('s') || KEEPS_ITS_S.test(plain)) {
     return plain;
   }
-  if (plain.endsWith('ies')) {
-    return `${plain.slice(0, -3)}y`;
-  }
-  return 'sui'.includes(plain[plain.length - 2]) ? plain : plain.slice(0, -1);
+  return plain.endsWith('ies') ? `${plain.slice(0, -3)}y` : plain.slice(0, -1);
 };
 
-/** Calls back with each word of a text and where it starts. */
-export const eachWord = (text, visit) => {
-  let offset = 0;
-  (text.match(WORD) ?? []).forEach(word => {
-    const start = text.indexOf(word, offset);
-    offset = start + word.length;
-    visit(word, start);
+const shapeOf = stem => stem.replace(LOOK_ALIKES, letters => FOLDED[letters]);
+
+const MOST_REMEMBERED = 20000;
+
+/**
+ * Makes a function that splits text into `{stem, start, end}`. A misread word
+ * ("recelpt", or "certicate" with its ligature lost) gets the stem that it
+ * resembles in the vocabulary.
+ */
+export const createWordReader = vocabulary => {
+  const shortSlips = new Map(SHORT_SLIPS);
+  const byShape = new Map();
+  vocabulary.forEach(stem => {
+    if (stem.length >= SHORTEST_MENDED) {
+      byShape.set(shapeOf(stem), stem);
+    }
+    if (stem.length > 8 && stem.includes('fi')) {
+      byShape.set(shapeOf(stem.replace('fi', '')), stem);
+    }
   });
+  const mend = stem => {
+    if (vocabulary.has(stem)) {
+      return stem;
+    }
+    return (
+      (stem.length < SHORTEST_MENDED
+        ? shortSlips.get(stem)
+        : byShape.get(shapeOf(stem))) ?? stem
+    );
+  };
+
+  const remembered = new Map();
+  return text => {
+    if (remembered.size > MOST_REMEMBERED) {
+      remembered.clear();
+    }
+    let end = 0;
+    return (text.match(WORD) ?? []).map(word => {
+      let stem = remembered.get(word);
+      if (stem === undefined) {
+        stem = mend(stemOf(word));
+        remembered.set(word, stem);
+      }
+      const start = text.indexOf(word, end);
+      end = start + word.length;
+      return {stem, start, end};
+    });
+  };
 };

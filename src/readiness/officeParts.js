@@ -1,0 +1,50 @@
+import {bottom, right} from './geometry';
+import {boxesOf} from './text/sentences';
+
+const LONGEST_HEADING = 14;
+const LOWER_PAGE = 0.5;
+const DEPTH_HIGHER_UP = 0.14;
+const SIDE_MARGIN = 0.07;
+
+const isHeading = ({says, words, hits}) =>
+  says.office &&
+  (words.length <= LONGEST_HEADING ||
+    hits.some(hit => hit.role === 'office' && hit.from <= 1));
+
+// Ruled lines are not in the text, so the part's extent is judged from its heading.
+const partUnder = (heading, sentences) => {
+  const [box] = boxesOf(heading);
+  const isLow = box.y > LOWER_PAGE;
+  const isAside = /\(\s*(?:for )?\w+ use/i.test(heading.text.slice(3));
+  const left = box.x > 0.5 || isAside ? box.x - SIDE_MARGIN : 0;
+  const end = !isLow && right(box) < 0.4 ? 0.5 : 1;
+  const resumes = sentences.find(
+    ({says, paragraph}) =>
+      says.applicantPart &&
+      paragraph.box.y > bottom(box) &&
+      right(paragraph.box) > left,
+  );
+  const reach = isLow || heading.says.restOfPage ? 1 : box.y + DEPTH_HIGHER_UP;
+  const floor =
+    isAside && !isLow
+      ? bottom(box)
+      : Math.min(reach, resumes?.paragraph.box.y ?? 1);
+  return {x: left, y: box.y, w: end - left, h: floor - box.y};
+};
+
+const MOST_PARTS = 12;
+
+/** Makes a test for whether a box starts in a part marked "for office use". */
+export const findOfficeParts = sentences => {
+  const parts = sentences
+    .filter(isHeading)
+    .slice(0, MOST_PARTS)
+    .map(heading => partUnder(heading, sentences));
+  return ({x, y, h}) => {
+    const top = y + Math.min(h / 2, 0.006);
+    return parts.some(
+      part =>
+        x >= part.x && x < right(part) && top >= part.y && top < bottom(part),
+    );
+  };
+};

@@ -1,0 +1,125 @@
+const LONGEST_PLAIN_SENTENCE = 14;
+const LONGEST_LABEL = 4;
+const REFUSAL_REACH = 14;
+
+const textBetween = ({text, words}, first, second) =>
+  text.slice(words[first.to - 1].end, words[second.from].start);
+
+/** Whether nothing between two hits starts a new clause or a new order. */
+const inOneClause = (sentence, first, second) => {
+  if (second.from - first.to > REFUSAL_REACH) {
+    return false;
+  }
+  const between = textBetween(sentence, first, second).replace(
+    /\([^()]*\)/g,
+    '',
+  );
+  // A refusal reaches into brackets that follow it, but not out of its own.
+  const bracket = first.role === 'refuseNext' ? ')' : '(';
+  return (
+    !between.includes(bracket) &&
+    !/[;–—]| - /.test(between) &&
+    !sentence.hits.some(
+      ({role, from}) =>
+        (role === 'turn' || role === 'must') &&
+        from >= first.to &&
+        from <= second.from,
+    )
+  );
+};
+
+const isRefused = ({hit, sentence, heading}) => {
+  const {hits, says} = sentence;
+  // "Not accepted without a receipt" asks for the receipt.
+  const isDemanded = hits.some(
+    cue => cue.role === 'without' && cue.from <= hit.from,
+  );
+  const isOrdered = refusal =>
+    hits.some(
+      cue =>
+        cue.role === 'send' && cue.from <= hit.from && cue.from < refusal.from,
+    );
+  const refuses = cue =>
+    cue.role === 'refuseNext'
+      ? cue.from <= hit.from && inOneClause(sentence, cue, hit)
+      : cue.role === 'refusePrevious' &&
+        cue.from >= hit.to &&
+        !says.without &&
+        !isOrdered(cue) &&
+        inOneClause(sentence, hit, cue);
+  const isInRefusedList =
+    heading &&
+    (heading.says.refuseNext || heading.says.refusePrevious) &&
+    !heading.says.without &&
+    !says.send &&
+    !heading.hits.some(
+      cue => cue.role === 'send' && !isRefused({hit: cue, sentence: heading}),
+    );
+  return isInRefusedList || (!isDemanded && hits.some(refuses));
+};
+
+/** "Passport or NRIC number" asks for a number, not for either paper. */
+const asksForDetail = ({hit, sentence}) => {
+  if (
+    hit.role === 'act' ||
+    sentence.hits.some(cue => cue.role === 'send' && cue.from === hit.from)
+  ) {
+    return false;
+  }
+  let last = hit;
+  return sentence.hits.some(next => {
+    const isJoined = sentence.words[last.to]?.stem === 'or';
+    if (
+      next.from !== last.to + (isJoined && next.kind ? 1 : 0) ||
+      /[,;:(]/.test(textBetween(sentence, last, next))
+    ) {
+      return false;
+    }
+    last = next.kind ? next : last;
+    return next.role === 'detail';
+  });
+};
+
+const isAboutSomethingElse = ({hit, sentence}) =>
+  sentence.says[`not:${hit.kind}`] && hit.role !== 'named';
+
+const isSpareSheet = ({hit, sentence}) =>
+  sentence.says.spareSheet &&
+  hit.kind === 'supporting_attachment' &&
+  hit.role === 'loose';
+
+const isBoilerplate = ({sentence: {says}}) => says.boilerplate && !says.firm;
+
+const isForLater = ({hit, sentence: {says}, heading}) =>
+  (says.later || heading?.says.later) && !says.firm && hit.role !== 'act';
+
+/** An everyday word that nothing asks for, in a label, a question or small print. */
+const isInPassing = ({hit, sentence, isAsked, page}) => {
+  if (hit.role !== 'loose' || isAsked || page.isTyped) {
+    return false;
+  }
+  const {words, text, says, hasBlank} = sentence;
+  const isLabel =
+    !text.endsWith('.') &&
+    (hasBlank || words.length <= LONGEST_LABEL || page.isDense);
+  return (
+    (isLabel && page.isDense) ||
+    text.endsWith('?') ||
+    (page.isDense && (says.promise || words.length > LONGEST_PLAIN_SENTENCE)) ||
+    (hit.kind === 'payment_proof' && page.isDense && page.paysOut)
+  );
+};
+
+const EXCEPTIONS = [
+  isRefused,
+  asksForDetail,
+  isAboutSomethingElse,
+  isSpareSheet,
+  isBoilerplate,
+  isForLater,
+  isInPassing,
+];
+
+/** Whether a named exception says that this mention of a proof is no request. */
+export const isSilenced = mention =>
+  EXCEPTIONS.some(applies => applies(mention));

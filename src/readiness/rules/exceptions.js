@@ -1,0 +1,152 @@
+/* What is no request. proofs/silence.js applies these; text/phrases.js gives the notation. */
+const SEND =
+  'attach|enclose|include|submit|provide|send|bring|mail|upload|staple|supply|return|show';
+const SHEET = 'sheet|page|paper|list|piece';
+const EXTRA =
+  'additional|separate|extra|another|continuation|second|blank|more';
+const AGE = 'under 18';
+
+export const EXCEPTIONS = {
+  /** Hides every shorter phrase inside it. */
+  otherMeaning: [
+    // Receiving something.
+    'date|time|day|week|month|acknowledgement|acknowledgment|confirmation|notice|proof of the? receipt',
+    'upon|on|after|in|following|before|from|pending receipt',
+    'prior to receipt',
+    'acknowledge|acknowledged|acknowledging|confirm the? receipt',
+    'receipt of|by',
+    'receipt and? expenditure|disbursement',
+    'return|read|delivery|gross|tax|business|cash receipt',
+    'we|will .. send|issue|provide|email|mail|receive you? a|an|the|your? receipt|invoice|copy?',
+    'receipt|invoice will be issued|sent|emailed|mailed|provided|given',
+    // Money that is not paid with the form.
+    'monthly|weekly|loan|mortgage|rent|house|car|support|benefit|insurance|pension|annuity|disability|interest|assistance|alimony|tax|rebate|claim|non|co|late|over|down|future|advance|lump|sum|direct|electronic|stop payment',
+    'responsible|responsibility|liable .. for .. payment',
+    'receive|receiving|received|request|requesting|authorize|authorise|assign|delay|deny|obtain|issue|withhold .. payment',
+    'treatment payment',
+    'a|the|your|and|by|with background|credit|record|police|reference check',
+    'a|the|and check box|mark|the|all|one|that|if|your',
+    // Names that only look like papers.
+    'member|employee|student|tax|taxpayer|email|mail|user|login|customer|policy|group|provider|plan|subscriber|case|claim|employer|client|patient|vehicle|transaction|application|account|participant|vendor id|identification',
+    'this|these document|certificate|affidavit|attestation',
+    'request|obtain|receive|received|given|get|make|print .. copy of?',
+    'copy|photocopy of this|the completed|signed? form|application|authorization|authorisation|agreement|notice|consent|release|request',
+    'photo|photograph release|consent|permission|policy',
+    // Verbs that order no paper.
+    'provide|include|submit|supply|furnish|send .. information|detail|name|number|description|explanation|answer|reason|service|care|treatment',
+    'may|which|that|not|could include',
+    'see|refer|per|read|in|on to? the? attached|enclosed',
+    'required field|information',
+    'if|as|where|when required',
+    // Signs that are no signatures.
+    'sign|signed|signing up|out|language|onto|into',
+    'sign|signed|signing in to|at|sheet|with|using',
+    'first|early|warning|vital|any|road|street|stop|dollar|yard|call|clinical|no|traffic|a sign',
+    'sign and|or? symptom',
+    'symptom and|or? sign',
+    'show|shows|showed|showing sign',
+    'sign of illness|infection|injury|damage|abuse|distress|a|an',
+  ],
+
+  /** Straight after a paper's name, asks for a fact from it instead. */
+  detail: [
+    'number|no|num|nos|date|expiry|expiration|exp|state|detail|holder|type|amount|total|name|information|info|status|method|option|plan|schedule|term|history|policy|waiver|structure|mode|frequency|office|agency|service|application|fee|issue|country|class',
+  ],
+
+  refuseNext: [
+    `not|never|dont to? ${SEND}|accept|require|need`,
+    `not|dont need|have|required|necessary to ${SEND}|sign|pay`,
+    'no need to|for',
+    'cannot|cant accept',
+    'no .. is|are? required|needed|necessary',
+    'no fee|payment|receipt|charge|document',
+    '^ please? keep|retain|save',
+    'should|must|to|please keep|retain',
+    'unacceptable',
+    'not sufficient|acceptable',
+  ],
+  refusePrevious: [
+    'not|never|longer be? required|needed|necessary|accepted|acceptable|sufficient|valid|allowed|considered',
+    'cannot be accepted|used',
+    'need|should|must not be? attached|enclosed|submitted|sent|included|provided|sign',
+    'do|does not qualify|count',
+    'is|are waived|insufficient|unacceptable|unnecessary',
+  ],
+  /** Ends the reach of a refusal. */
+  turn: ['but|instead|however|please|only|just'],
+  /** Turns a refusal into a demand. */
+  without: ['without|unless|until'],
+
+  spareSheet: [
+    `${EXTRA} .. ${SHEET}`,
+    'more|additional|extra|insufficient|enough space|room',
+    `attach a? ${SHEET}`,
+  ],
+
+  /** Papers that may be wanted at some later stage. */
+  later: [
+    'upon|on request|demand',
+    'if|when|as requested|asked',
+    'may|might|will .. ask|asked|request|requested|contact',
+    'may|might be? required|need|require you? to',
+    'agree|undertake|promise to provide|furnish|submit|supply|produce',
+    'right to request|require|ask',
+    'i|we .. understand ... provide|submit|furnish',
+    'i|we must|will|shall provide|furnish|produce',
+    'i|we hereby? authorize|authorise',
+  ],
+
+  boilerplate: [
+    'paperwork reduction',
+    'privacy act',
+    'burden estimate',
+    'omb control',
+    'knowingly|defraud|fraudulent|fraudulently|imprisonment|unlawful|felony|misdemeanor|prosecution',
+    'indemnify|indemnified|indemnity',
+    'debt collection',
+    'routine use',
+    'as valid|effective as the original',
+  ],
+
+  /** The applicant's own undertaking, where an everyday word asks for nothing. */
+  promise: [
+    'i|we .. agree|understand|certify|declare|undertake|promise|acknowledge|confirm|accept|will|shall',
+  ],
+
+  /** On a page that speaks of these, a bare "payment" is made to the user. */
+  payout: [
+    'claim|reimbursement|reimburse|refund|rebate|beneficiary|payee|benefit|income|loan|salary|wage',
+  ],
+
+  /** Sentences in which a kind's everyday words are about something else. */
+  'not:payment_proof': [
+    'waive|waived|unable|refund|refunded|reimbursed|reimbursement|reimburse|payee|attorney',
+    'payment|check|cheque will|shall be made|issued|sent|mailed|paid|deposited|credited',
+    'payment .. to you|me',
+    'direct deposit|credit',
+  ],
+  'not:guardian_signature': [
+    'pet parent',
+    `children|dependent|dependant|beneficiary|occupant|sibling|people|nominee|household|number ... ${AGE}`,
+  ],
+
+  /** Heads a part that the issuer fills in. */
+  office: [
+    'office|official|staff|internal|agency|department|departmental|bank|admin|administrative|administration|court|branch|company|school|club|library|dmv|treasurer|committee|clerk|county|city|township|accounting use only',
+    'for .. office|official|staff|internal|agency|department|bank|admin|administrative|branch|treasurer use',
+    '^ for .. use only',
+    '^ office|official use',
+    '^ for the? office|staff only|purpose',
+    'do not write|complete|fill below|in this .. line|space|area|box|section',
+    'completed|filled in|up|out? by the? office|staff|bank|branch|clerk',
+  ],
+  toReader: ['please|you|your'],
+  restOfPage: ['below this line', 'this page'],
+  /** Ends an office part, or a list. */
+  applicantPart: [
+    '^ section|part|step 1|2|3|4|5|6|7|8|9|a|b|c|d|e|f|i|ii|iii|iv|v|vi',
+    '^ applicant|personal|student|patient|your|child|member information|detail',
+    '^ declaration|instruction',
+    'completed|filled in|up|out? by the? applicant|parent|candidate|student',
+  ],
+};

@@ -1,0 +1,93 @@
+/* Signatures that someone other than the applicant gives. papers.js explains the groups. */
+const PARENT = 'parent|guardian|carer|caregiver|mother|father|parental';
+const SIGNATURE = 'signature|sign|sig';
+const CHILD = 'child|children|son|daughter|ward|minor';
+const CONSENT = 'consent|permission|authorization|authorisation|approval';
+const STATEMENT = 'declaration|undertaking|certification|attestation';
+const A = 'a|an|the|your|their|his|her|my|one|both|each';
+
+const CLINICIAN =
+  'doctor|physician|practitioner|dentist|prescriber|veterinarian|vet|gp|optometrist|pharmacist|therapist|surgeon|provider|examiner|psychologist|clinician';
+const OFFICIAL =
+  'employer|supervisor|principal|headteacher|headmaster|teacher|counselor|counsellor|advisor|adviser|dean|landlord|manager|hod|leader|scoutmaster|pastor|priest';
+const BACKER =
+  'witness|notary|guarantor|cosigner|surety|referee|sponsor|countersignatory|introducer|proposer|seconder|certifier';
+const OTHER = `${CLINICIAN}|${OFFICIAL}|${BACKER}`;
+const SIGNED_PAPER =
+  'declaration|statement|letter|affidavit|consent|authorization|authorisation|waiver|release|attestation|undertaking|note|agreement|certification';
+
+export const SIGNERS = {
+  guardian_signature: {
+    loose: ['under 18'],
+    act: [
+      `${PARENT} ${SIGNATURE}|initial`,
+      `${PARENT} or|and .. signature`,
+      `${PARENT} name and? signature`,
+      `${SIGNATURE} of|by|from .. ${PARENT}`,
+      `signature of ... or ${A}? legal? ${PARENT}`,
+      `signature|signed ${PARENT}`,
+      `signed|countersigned|cosigned|completed .. by .. ${PARENT}`,
+      `${PARENT} ... must|should|shall|to|please|also|may also|co? sign|countersign|cosign`,
+      `${PARENT} ... must|should|please .. and sign`,
+      `${PARENT} ${CONSENT}|${STATEMENT}|agreement|waiver|release|acknowledgement|acknowledgment`,
+      `${CONSENT} of|from|by ${A}? legal? ${PARENT}`,
+      `${STATEMENT} .. by|of .. ${PARENT}`,
+      `${CONSENT} for|to my|our ${CHILD}`,
+      `give|grant|allow|permit|authorize|authorise my|our ${CHILD}`,
+      `my|our ${CHILD} .. has my? permission`,
+      `i|we .. the|a undersigned|legal? ${PARENT} .. of`,
+      `undersigned ${PARENT}`,
+      `as the|a? legal? ${PARENT} ... i|we`,
+    ],
+  },
+
+  signed_supporting_page: {
+    named: [
+      'signed declaration',
+      `notarized|notarised .. ${SIGNED_PAPER}`,
+      'letter of medical necessity',
+      'letter of recommendation|reference',
+      'recommendation|reference letter',
+    ],
+    paper: [
+      `signed|sworn and? dated|written? ${SIGNED_PAPER}`,
+      'affidavit|attestation',
+      'statutory declaration',
+      `letter of ${CONSENT}|support|authority|undertaking`,
+      `${CONSENT} letter`,
+      'no objection certificate|letter',
+      `letter|note|statement|certification|certificate|recommendation .. from|by .. ${OTHER}`,
+      `${CLINICIAN}|employer letter|note|statement|certification|certificate`,
+      'statement .. certified|signed by',
+    ],
+    act: [
+      'sign|initial|signed|signature .. each|every|all|both page|sheet',
+      'each|every|all page|sheet .. signed|initialed|initialled',
+      `${OTHER} signature|sig`,
+      `${OTHER} name|stamp|seal and signature`,
+      `${SIGNATURE} and|with? seal|stamp|date? of .. ${OTHER}`,
+      `signature .. of the? company|school|employer|certifying|hospital|medical|bank official|representative|authority|officer`,
+      'signature .. of the? head of',
+      'signature of .. household member',
+      `signed|countersigned|certified|endorsed|witnessed|completed|filled .. by .. ${OTHER}|hospital`,
+      `${OTHER} .. must|should|to .. sign|countersign`,
+      `have|ask ${A} .. ${OTHER} .. sign|complete`,
+      `${CLINICIAN}|employer ${STATEMENT}`,
+      `presence|front of ${A}|two? .. witness|notary`,
+      '^ witness 1|2|name? ^',
+      'witnessed by',
+      'name of witness',
+      'notary public|seal|stamp',
+      'be notarized|notarised|witnessed|countersigned',
+      'sworn|subscribed|affirmed|declared|acknowledged ... before me',
+      'my commission expires',
+      'justice of the peace',
+      'commissioner for|of oath',
+    ],
+  },
+};
+
+/** The word "sign" in the sense that makes a signature expected. */
+export const SIGN_WORDS = [
+  'sign|signed|signing|signature|undersigned|signatory|countersign|countersigned|cosign|unsigned',
+];

@@ -1,0 +1,23 @@
+import {PHRASE_BOOK} from '../rules';
+
+const covers = (outer, inner) =>
+  outer.from <= inner.from && outer.to >= inner.to;
+
+// The longer name wins: a "passport photo" is no passport.
+const hides = (other, hit) =>
+  covers(other, hit) &&
+  (other.role === 'otherMeaning' ||
+    (other.kind !== undefined &&
+      hit.kind !== undefined &&
+      !covers(hit, other)));
+
+/** The rule phrases in a text, less those that mean something else there. */
+export const readWording = text => {
+  const {words, hits: all} = PHRASE_BOOK.find(text);
+  const hits = all.filter(hit => !all.some(other => hides(other, hit)));
+  const says = {};
+  hits.forEach(hit => {
+    says[hit.role] = true;
+  });
+  return {text, words, hits, says};
+};
