@@ -6,6 +6,8 @@ const SMALLEST_EDGE = 2000;
 const MOST_ENLARGED = 3;
 // Wider than a letter, so that most of any tile is ground.
 const TILE = 48;
+// Lighter than this share of the ground is grain, or print on the other side.
+const PAPER = 0.88;
 
 const medianShade = ({data, width, height}, left, top) => {
   const shades = [];
@@ -35,7 +37,7 @@ const isDark = ({data}) => {
   return shades[Math.floor(shades.length * 0.8)] < 100;
 };
 
-/** A canvas with the image as dark grey text on an evenly white ground. */
+/** A drawing context with the image as dark text on an evenly white ground. */
 export const evenLight = async bitmap => {
   const longest = Math.max(bitmap.width, bitmap.height);
   const scale = Math.min(Math.max(SMALLEST_EDGE / longest, 1), MOST_ENLARGED);
@@ -59,9 +61,9 @@ export const evenLight = async bitmap => {
     const shade = dark ? 255 - data[at] : data[at];
     const paper = dark ? 255 - ground[at] : ground[at];
     // A ground this far from white is a printed bar, whose light text must stay.
-    const even = (255 * shade) / Math.max(paper, 110);
+    const even = (255 * shade) / (PAPER * Math.max(paper, 110));
     data[at] = data[at + 1] = data[at + 2] = even;
   }
   context.putImageData(image, 0, 0);
-  return context.canvas;
+  return context;
 };

@@ -1,4 +1,5 @@
 import {evenLight} from './evenLight';
+import {straighten} from './straighten';
 
 const asset = path => new URL(`/node_modules/${path}`, location.href).href;
 
@@ -19,19 +20,20 @@ const start = async () => {
   return worker;
 };
 
-const lineOf = ({text, confidence, bbox, baseline, words}, scale) => {
-  const frameOf = ({x0, y0, x1, y1}) => ({
-    left: x0 * scale,
-    top: y0 * scale,
-    width: (x1 - x0) * scale,
-    height: (y1 - y0) * scale,
-  });
-  const {x0, y0, x1, y1} = baseline;
+const lineOf = ({text, confidence, bbox, baseline, words}, back) => {
+  const at = (x, y) => back.transformPoint({x, y});
+  const frameOf = ({x0, y0, x1, y1}) => {
+    const corners = new DOMQuad(at(x0, y0), at(x1, y0), at(x1, y1), at(x0, y1));
+    const {left, top, width, height} = corners.getBounds();
+    return {left, top, width, height};
+  };
+  const from = at(baseline.x0, baseline.y0);
+  const to = at(baseline.x1, baseline.y1);
   return {
     text: text.trim(),
     confidence: confidence / 100,
     frame: frameOf(bbox),
-    angle: (Math.atan2(y1 - y0, x1 - x0) * 180) / Math.PI,
+    angle: (Math.atan2(to.y - from.y, to.x - from.x) * 180) / Math.PI,
     words: words.map(word => ({text: word.text, frame: frameOf(word.bbox)})),
   };
 };
@@ -43,8 +45,11 @@ export const createRecognizer = files => {
     recognize: async path => {
       starting ??= start();
       const bitmap = await createImageBitmap(await files.blob(path));
-      const canvas = await evenLight(bitmap);
-      const scale = bitmap.width / canvas.width;
+      const even = await evenLight(bitmap);
+      const {canvas, back} = straighten(even);
+      back.preMultiplySelf(
+        new DOMMatrix().scale(bitmap.width / even.canvas.width),
+      );
       bitmap.close();
       const image = await canvas.convertToBlob({
         type: 'image/jpeg',
@@ -59,7 +64,7 @@ export const createRecognizer = files => {
       const lines = (data.blocks ?? [])
         .flatMap(block => block.paragraphs)
         .flatMap(paragraph => paragraph.lines)
-        .map(line => lineOf(line, scale))
+        .map(line => lineOf(line, back))
         .filter(line => line.text);
       return {lines};
     },
