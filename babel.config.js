@@ -14,6 +14,7 @@ const dropImportMeta = ({types}) => ({
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [['module-resolver', {alias}], 'react-native-worklets/plugin'],
+  env: {test: {plugins: ['@babel/plugin-transform-dynamic-import']}},
   overrides: [
     {
       test: file => /node_modules[\\/]unpdf/.test(file ?? ''),

@@ -1,3 +1,4 @@
+import AppError from 'utils/AppError';
 import {defineTable} from './table';
 
 export const formQueries = connection => {
@@ -15,6 +16,13 @@ export const formQueries = connection => {
 
   return {
     ...rows,
+    getOrRefuse: async id => {
+      const form = await rows.get(id);
+      if (!form) {
+        throw new AppError('formGone');
+      }
+      return form;
+    },
     allIds: () => ids('ORDER BY serial'),
     /** Forms changed since their last check, or checked by older rules. */
     idsCheckedBefore: rulesVersion =>

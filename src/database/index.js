@@ -5,6 +5,7 @@ import {annotationQueries, signatureQueries} from './marks';
 import {migrate} from './migrations';
 import {pageQueries, stagedPageQueries} from './pages';
 import {attachmentQueries, predictionQueries, proofLinkQueries} from './proofs';
+import {searchQueries} from './search';
 import {upkeepQueries} from './upkeep';
 
 export const openDatabase = async database => {
@@ -34,6 +35,7 @@ export const openDatabase = async database => {
     proofLinks: proofLinkQueries(connection),
     categories: categoryQueries(connection),
     library: libraryQueries(connection),
+    search: searchQueries(connection),
     upkeep: upkeepQueries(connection),
   };
 };

@@ -18,6 +18,15 @@ const COUNTS = `SELECT ${Object.entries(GROUPS)
 export const libraryQueries = connection => ({
   counts: async () => ({...(await connection.all(COUNTS))[0]}),
 
+  /** The newest forms that can be changed and have these words in their title. */
+  findOpen: words =>
+    connection.all(
+      `SELECT id, title, issuer, category FROM Form
+      WHERE status != 'archived' AND instr(lower(title), lower(?))
+      ORDER BY updatedAt DESC LIMIT 20`,
+      [words.trim()],
+    ),
+
   /** What a group's newest cards show, each with its first page as `cover`. */
   cards: async (group, limit) => {
     const cards = await connection.all(

@@ -21,6 +21,8 @@ export const pageQueries = connection => {
         [formId],
         [...light, ...bulky],
       ),
+    textOf: async id =>
+      (await select('WHERE id = ?', [id], ['ocrText']))[0]?.ocrText,
     /** The first unread page of the form that the user touched last. */
     nextUnread: async () => {
       const [page] = await select(

@@ -1,0 +1,1 @@
+export default (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;

@@ -1,0 +1,28 @@
+export default {
+  number: page => `Page ${page}`,
+  position: (page, total) => `Page ${page} of ${total}`,
+  reading: (page, total) => `Reading page ${page} of ${total}`,
+  previous: 'Previous page',
+  next: 'Next page',
+  read: 'Read on this device',
+  someUnclear: 'Some text is unclear. You can check it next.',
+  unclear: 'Text unclear',
+  unclearHelp:
+    'We couldn’t read this page well. Retake it in good light, turn it, or tell us that it is fine.',
+  noText: 'No text was found on this page.',
+  view: 'View page',
+  turn: 'Turn',
+  earlier: 'Move earlier',
+  later: 'Move later',
+  remove: 'Remove',
+  retake: 'Retake',
+  retakeTitle: page => `Retake page ${page}`,
+  retakeMarked: 'Retake a page that you have marked?',
+  retakeMarkedMessage:
+    'Your text and signatures keep their places, so check that they still line up.',
+  readAgain: 'Read again',
+  fine: 'This page is fine',
+  markedFine: 'You marked this page as fine.',
+  removeTitle: 'Remove this page?',
+  removeMessage: 'Its text and marks go with it. This can’t be undone.',
+};

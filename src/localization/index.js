@@ -1,0 +1,7 @@
+import LocalizedStrings from 'localized-strings';
+import en from './en';
+
+export default new LocalizedStrings(
+  {en},
+  {customLanguageInterface: () => 'en'},
+);

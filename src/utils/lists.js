@@ -1,0 +1,12 @@
+/** Lists of the items that share a key, in order of first appearance. */
+export const groupBy = (items, keyOf) => {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (!groups.has(key)) {
+      groups.set(key, []);
+    }
+    groups.get(key).push(item);
+  }
+  return [...groups.values()];
+};
