@@ -1,0 +1,3 @@
+const PageEditor = () => null;
+
+export default PageEditor;

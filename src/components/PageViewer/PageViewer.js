@@ -1,0 +1,3 @@
+const PageViewer = () => null;
+
+export default PageViewer;

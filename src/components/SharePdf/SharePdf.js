@@ -1,0 +1,3 @@
+const SharePdf = () => null;
+
+export default SharePdf;

@@ -1,0 +1,3 @@
+const SignaturePad = () => null;
+
+export default SignaturePad;

@@ -1,0 +1,5 @@
+import {createContext, useContext} from 'react';
+
+export const DeviceViews = createContext();
+
+export default () => useContext(DeviceViews);

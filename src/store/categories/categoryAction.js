@@ -1,0 +1,3 @@
+import {defineRequest} from '../requests';
+
+export const loadCategories = defineRequest('categories/load');

@@ -1,0 +1,1 @@
+export const loadCategories = ({db}) => db.categories.all();

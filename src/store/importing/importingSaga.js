@@ -1,0 +1,19 @@
+import {channel} from 'redux-saga';
+import {call, getContext, takeEvery} from 'redux-saga/effects';
+import {ask, keepFresh, serve} from '../requests';
+import {stagingChanged} from '../startup/startupAction';
+import * as actions from './importingAction';
+import * as controller from './importingController';
+
+export default function* importingSaga() {
+  yield serve(actions, controller);
+
+  const shares = channel();
+  yield takeEvery(shares, function* ({files, done}) {
+    done(yield call(ask, actions.receiveShare, files));
+  });
+  const {shareInbox} = yield getContext('services');
+  shareInbox.subscribe(files => new Promise(done => shares.put({files, done})));
+
+  yield call(keepFresh, stagingChanged, () => ask(actions.loadStaged));
+}

@@ -1,0 +1,1 @@
+export const selectImport = state => state.importing;

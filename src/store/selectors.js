@@ -1,0 +1,4 @@
+export * from './forms/formSelector';
+export * from './importing/importingSelector';
+export * from './library/librarySelector';
+export * from './startup/startupSelector';
