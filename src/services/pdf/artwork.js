@@ -1,4 +1,4 @@
-import {OPS} from 'unpdf/pdfjs';
+import {AnnotationMode, OPS} from 'unpdf/pdfjs';
 
 // An image fills the unit square. Text and paths are never drawn at a scale
 // where that square takes this many square points.
@@ -12,7 +12,11 @@ const areaScaleOf = matrix =>
  * many numbers its paths take. PDF.js lists an image only once it has decoded
  * it, which takes seconds on a phone, so we go by the room that is made for it.
  */
-export const measureArtwork = ({fnArray, argsArray}, [x0, y0, x1, y1]) => {
+export const measureArtwork = async page => {
+  const {fnArray, argsArray} = await page.getOperatorList({
+    annotationMode: AnnotationMode.DISABLE,
+  });
+  const [x0, y0, x1, y1] = page.view;
   const saved = [];
   let scale = 1;
   let room = 0;

@@ -1,14 +1,20 @@
 import './polyfills';
-import {AnnotationMode, getDocument, PDFDataRangeTransport} from 'unpdf/pdfjs';
+import {getDocument, PDFDataRangeTransport} from 'unpdf/pdfjs';
 import AppError from 'utils/AppError';
 import {addTurns} from 'utils/boxes';
+import {MAX_PAGES} from 'utils/limits';
 import {measureArtwork} from './artwork';
-import {asksForRendering, isPlaceholder} from './dynamicForm';
+import {asksForRendering, declaresImage} from './rawNames';
 import {runsOf} from './runs';
 import {widgetsOf} from './widgets';
 
 // The phone decodes each read from base64 on the JavaScript thread.
 const LARGEST_READ = 384 * 1024;
+
+// With fewer bytes to a page, a file has no room for words drawn as outlines.
+const LIGHT_PAGE_BYTES = 4096;
+const NO_ARTWORK = {imageShare: 0, pathSize: 0};
+const ASKS_FOR_READER = /adobe|acrobat|please wait/i;
 
 // PDF.js only reads here: it draws nothing, fetches nothing and decodes no image.
 const OPTIONS = {
@@ -38,12 +44,30 @@ const refuse = cause => {
   throw new AppError(locked ? 'pdfLocked' : 'pdfDamaged', {cause});
 };
 
+// A form that was flattened can keep its XFA parts, but has a real page.
+const isPlaceholder = async page => {
+  const {items} = await page.getTextContent();
+  return items.length
+    ? ASKS_FOR_READER.test(items.map(item => item.str).join(''))
+    : !(await page.getOperatorList()).fnArray.length;
+};
+
 export const openDocument = async (files, path) => {
   const waiting = new Set();
   let failure = null;
   let bytesHeld = 0;
   let pdf = null;
-  const readToOpen = [];
+  let flaggedAsXfa = false;
+  let imageSeen = false;
+
+  const size = await files.size(path);
+  const mayHaveArtwork = () =>
+    imageSeen || size > LIGHT_PAGE_BYTES * (pdf?.numPages ?? MAX_PAGES);
+  const notice = bytes => {
+    flaggedAsXfa ||=
+      !pdf && bytes.length <= LARGEST_READ && asksForRendering(bytes);
+    imageSeen ||= !mayHaveArtwork() && declaresImage(bytes);
+  };
 
   // PDF.js cannot be told that a read failed, and would wait for it for ever.
   const fail = error => {
@@ -62,14 +86,12 @@ export const openDocument = async (files, path) => {
         .then(() => waiting.delete(reject));
     });
 
-  const range = new PDFDataRangeTransport(await files.size(path), null);
+  const range = new PDFDataRangeTransport(size, null);
   range.requestDataRange = (start, end) => {
     bytesHeld += end - start;
     readRange(files, path, start, end)
       .then(bytes => {
-        if (!pdf && bytes.length <= LARGEST_READ) {
-          readToOpen.push(bytes.slice());
-        }
+        notice(bytes);
         return failure || range.onDataRange(start, bytes);
       })
       .catch(fail);
@@ -109,7 +131,7 @@ export const openDocument = async (files, path) => {
         const onlyXfa = info.IsXFAPresent && !info.IsAcroFormPresent;
         return (
           pdf.numPages === 1 &&
-          (onlyXfa || readToOpen.some(asksForRendering)) &&
+          (onlyXfa || flaggedAsXfa) &&
           isPlaceholder(await pdf.getPage(1))
         );
       }),
@@ -138,12 +160,7 @@ export const openDocument = async (files, path) => {
       }),
 
     /** What a page shows besides text. This costs as much again as its text. */
-    artworkOf: index =>
-      withPage(index, async page =>
-        measureArtwork(
-          await page.getOperatorList({annotationMode: AnnotationMode.DISABLE}),
-          page.view,
-        ),
-      ),
+    artworkOf: async index =>
+      mayHaveArtwork() ? withPage(index, measureArtwork) : NO_ARTWORK,
   };
 };

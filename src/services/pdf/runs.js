@@ -29,6 +29,7 @@ export const runsOf = ({items, styles}, viewport) => {
         size,
         angle: (radians * 180) / Math.PI,
         font: fontName,
+        vertical,
       };
     });
 };

@@ -47,6 +47,13 @@ export const turnStoredBox = (box, turn) => {
   return {x: round(x), y: round(y), w, h};
 };
 
+export const middleOf = piece => (piece.top + piece.bottom) / 2;
+
+/** Whether two pieces of text stand on one line. */
+export const areLevel = (one, other) =>
+  Math.min(one.bottom, other.bottom) - Math.max(one.top, other.top) >
+  0.55 * Math.min(one.size, other.size);
+
 /** The edges around things that have `left`, `right`, `top` and `bottom`. */
 export const boundsOf = items => {
   let {left, right, top, bottom} = items[0];

@@ -3,7 +3,7 @@ import {round, turnStoredBox} from './geometry';
 import {layOut, uprightTurnOf} from './layout';
 import {pageText} from './pageText';
 import {confidenceOf, recognizeRuns} from './recognition';
-import {mergeReadings, needsRecognition} from './scans';
+import {doubtAbout, mergeReadings} from './scans';
 import {siftTextLayer} from './textLayer';
 
 // Past this a PDF is opened afresh, so that a long scan is never in memory whole.
@@ -62,13 +62,17 @@ export const createTextReader = tools => {
   const readFrom = async (pdf, page) => {
     const content = await pdf.contentOf(page.sourcePage, page.turn);
     const layer = siftTextLayer(content.runs);
-    if (await needsRecognition(layer, () => pdf.artworkOf(page.sourcePage))) {
-      const {width, height} = content;
-      const {picture, runs, dark} = await recognize({...page, width, height});
-      const merged = mergeReadings(content, layer.runs, picture, runs);
-      return resultOf(content, merged, dark);
+    const doubt = await doubtAbout(layer, () => pdf.artworkOf(page.sourcePage));
+    if (!doubt) {
+      return resultOf(content, {runs: layer.runs, confidence: 1}, false);
     }
-    return resultOf(content, {runs: layer.runs, confidence: 1}, false);
+    const {width, height} = content;
+    const seen = await recognize({...page, width, height});
+    return resultOf(
+      content,
+      mergeReadings(content, layer, doubt, seen),
+      seen.dark,
+    );
   };
 
   const readPdfPage = async page => {

@@ -25,7 +25,8 @@ const byDirection = runs =>
 
 /** The clockwise turn that makes these runs upright. */
 export const uprightTurnOf = runs => {
-  const [main] = byDirection(runs);
+  // Japanese set in columns runs down an upright page.
+  const [main] = byDirection(runs.filter(run => !run.vertical));
   return main && lengthOf(main) >= CLEAR_MAJORITY * lengthOf(runs)
     ? addTurns(0, -nearestTurn(main[0].angle))
     : 0;
@@ -43,7 +44,8 @@ const layOutDirection = (runs, page, turn) => {
   const cos = Math.cos(slant);
   const sin = Math.sin(slant);
 
-  const pieces = runs.map(({text, x, y, length, size, order, isWord}, at) => {
+  const pieces = runs.map((run, at) => {
+    const {text, x, y, length, size, order, font, isWord} = run;
     const along = x * cos + y * sin;
     const down = y * cos - x * sin;
     return {
@@ -54,6 +56,7 @@ const layOutDirection = (runs, page, turn) => {
       bottom: down + size / 2,
       size,
       order: order ?? at,
+      font,
       isWord,
     };
   });

@@ -1,6 +1,7 @@
 // A piece is level text: {text, left, right, top, bottom, size, order}. `order`
 // counts up by one along text that was written or recognized in one go.
-import {boundsOf, quantile} from './geometry';
+import {resolveBlanks} from './blanks';
+import {areLevel, boundsOf, middleOf, quantile} from './geometry';
 
 // Gaps, in text sizes.
 const SPACE = 0.12;
@@ -9,23 +10,18 @@ const FLOW_GAP = 1.4;
 const MARKER_GAP = 4;
 const BLANK_GAP = 25;
 
-const BULLET = '[•·▪■●○◦‣►▶➢➤→◆♦❖*☐☑☒□❑❏❒◻✓✔–—-]';
+const BULLET = '[•·▪■●○◦‣►▶➢➤➡→»◆♦❖✦*☐☑☒□❑❏❒◻✓✔–—-]';
 const NUMBER = '\\(?(?:\\d{1,2}[a-z]?|[a-zA-Z]|[ivx]{2,4})[.)]';
 const ONLY_MARKER = new RegExp(`^(?:${BULLET}|${NUMBER})$`);
 const LEADING_MARKER = new RegExp(`^(?:${BULLET}|${NUMBER} )`);
+const ONLY_DIGITS = /^\d{1,2}$/;
 const ONLY_BLANK = /^[$£€(]? ?[_.…]{3}[_.…/\-() ]*$/;
 const RIGHT_TO_LEFT = /[\u0590-\u08ff]/g;
 
 export const startsListItem = text => LEADING_MARKER.test(text);
 
-const middleOf = piece => (piece.top + piece.bottom) / 2;
-
 const gapBetween = (before, after) =>
   (after.left - before.right) / Math.min(before.size, after.size);
-
-const areLevel = (one, other) =>
-  Math.min(one.bottom, other.bottom) - Math.max(one.top, other.top) >
-  0.55 * Math.min(one.size, other.size);
 
 /**
  * Sweeps from left to right, adding each piece to the level chain that `joins`
@@ -68,7 +64,9 @@ const chain = (pieces, laneHeight, joins) => {
 
 const continues = (before, after) => {
   const gap = gapBetween(before, after);
-  const inFlow = Math.abs(after.order - before.order) === 1;
+  const inFlow =
+    Math.abs(after.order - before.order) <= 1 &&
+    (gap < WORD_GAP || !ONLY_MARKER.test(after.text));
   const ratio = before.size / after.size;
   return inFlow
     ? gap > -1 && gap < FLOW_GAP && ratio < 3 && ratio > 1 / 3
@@ -80,7 +78,7 @@ const belongsTo = (before, after) => {
   if (gap < -0.5 || gap > BLANK_GAP) {
     return false;
   }
-  if (ONLY_MARKER.test(before.text)) {
+  if (ONLY_MARKER.test(before.text) || ONLY_DIGITS.test(before.text)) {
     return gap < MARKER_GAP;
   }
   return ONLY_BLANK.test(after.text)
@@ -126,7 +124,11 @@ const lineOf = pieces => {
 export const buildLines = pieces => {
   const sizes = pieces.map(piece => piece.size);
   const laneHeight = quantile(sizes, 0.5) / 2;
-  const phrases = chain(pieces, laneHeight, continues).map(lineOf);
+  const phrases = chain(
+    resolveBlanks(pieces, laneHeight),
+    laneHeight,
+    continues,
+  ).map(lineOf);
   return chain(phrases, laneHeight, belongsTo).map(parts =>
     parts.length > 1 ? lineOf(parts.flatMap(part => part.pieces)) : parts[0],
   );

@@ -1,7 +1,8 @@
 import {cleanText} from './symbols';
 
 const BANDS = 100;
-const BROKEN_WORD = /([a-zà-ÿ])[-\u2010]\n(?=[a-zà-ÿ])/g;
+const BROKEN_WORD =
+  /([a-zà-ÿ])[-\u2010]\n(?=[a-zà-ÿ])|([A-Z]{2})[-\u2010]\n(?=[A-Z]{2})/g;
 const GOES_ON = /^[a-zà-ÿ]/;
 
 export const hasTypedValue = ({type, value}) =>
@@ -52,5 +53,5 @@ export const pageText = (lines, widgets) => {
   const rows = filled.length
     ? withValues(lines, filled)
     : lines.map(line => line.text);
-  return rows.join('\n').replace(BROKEN_WORD, '$1');
+  return rows.join('\n').replace(BROKEN_WORD, '$1$2');
 };

@@ -1,10 +1,10 @@
-import {lengthOf} from './geometry';
+import {areLevel, lengthOf} from './geometry';
 import {startsListItem} from './lines';
 import {buildParagraphs} from './paragraphs';
 
 const DEEPEST_NESTING = 8;
-// The mean length of a line, below which a column holds labels or answers.
-const PROSE_LENGTH = 18;
+// A shorter line is a label or an answer.
+const PROSE_LENGTH = 20;
 const FIELD = /:$|___/;
 
 const linesOf = blocks => blocks.flatMap(block => block.lines);
@@ -63,11 +63,12 @@ const isList = blocks =>
 
 const isProse = blocks => {
   const lines = linesOf(blocks);
-  return (
-    lines.length > 1 &&
-    lengthOf(lines) / lines.length >= PROSE_LENGTH &&
-    shareOf(lines, line => FIELD.test(line.text)) < 0.5
+  const prose = lines.filter(
+    ({text}) =>
+      !FIELD.test(text) &&
+      (text.length >= PROSE_LENGTH || startsListItem(text)),
   );
+  return prose.length > 2 && lengthOf(prose) >= 0.5 * lengthOf(lines);
 };
 
 // In a table, the cells of a row start level with each other.
@@ -107,13 +108,20 @@ const columnsAt = (blocks, {from}) => {
     : null;
 };
 
+// With no cut either way, taking off the top left block often opens one.
+const takeOffCorner = row => {
+  const [corner] = row
+    .filter(block => areLevel(block.lines[0], row[0].lines[0]))
+    .sort((one, other) => one.left - other.left);
+  return [[corner], row.filter(block => block !== corner)];
+};
+
 /** The parts of an area in order: its rows, but columns where text runs in them. */
 const partsOf = blocks => {
   const rows = rowsOf(blocks);
   if (rows.length === 1) {
     const cells = cellsOf(blocks).map(cell => cell.blocks);
-    // With no cut either way, taking off the top block often opens one.
-    return cells.length > 1 ? cells : [rows[0].slice(0, 1), rows[0].slice(1)];
+    return cells.length > 1 ? cells : takeOffCorner(rows[0]);
   }
   const parts = [];
   for (let first = 0; first < rows.length; ) {

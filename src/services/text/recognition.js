@@ -1,8 +1,8 @@
 import {addTurns, turnBox} from 'utils/boxes';
 import {lengthOf, sumOf} from './geometry';
+import {uprightTurnOf} from './layout';
 import {runsOfRecognized} from './recognizedRuns';
 
-const OTHER_TURNS = [90, 270, 180];
 const SURE = 0.6;
 const FEWEST_CHARACTERS = 20;
 // Another turn must read this many times as much, so that noise turns no page.
@@ -38,7 +38,9 @@ export const recognizeRuns = async ({images, recognizer, storage}, picture) => {
     runsOfRecognized((await recognizer.recognize(path)).lines);
 
   let best = await recognize(picture);
-  for (const turn of OTHER_TURNS) {
+  // Lines that were found but make no sense are most likely upside down.
+  const likeliest = addTurns(uprightTurnOf(best), 180) || 180;
+  for (const turn of new Set([likeliest, 90, 270, 180])) {
     if (isGoodRead(best)) {
       break;
     }

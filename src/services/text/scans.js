@@ -8,21 +8,44 @@ const STAMP = 120;
 const FULL_PAGE = 1000;
 const GARBLED_PHRASE = 30;
 
-const SCAN_SHARE = 0.15;
-// About a line of words drawn as outlines.
-const OUTLINED_TEXT = 3000;
+// Shares of the page that images cover.
+const PART_SCAN = 0.15;
+const FULL_SCAN = 0.7;
+// About two lines of words drawn as outlines, which is more than a logo.
+const OUTLINED_TEXT = 8000;
+// Answers are names and numbers. A form's own wording has lower-case words.
+const PLAIN_WORD = /(?:^| )[^\s!-`]/g;
+const FEWEST_PLAIN_WORDS = 12;
 const BANDS = 100;
 
-/** Whether a page may show words that its text layer does not hold. */
-export const needsRecognition = async ({runs, garbled}, measureArtwork) => {
-  if (!runs.length || garbled >= Math.min(GARBLED_PHRASE, lengthOf(runs))) {
-    return true;
+/** Why a page may show words that its text layer does not hold, or null. */
+export const doubtAbout = async ({runs, garbled}, measureArtwork) => {
+  const length = lengthOf(runs);
+  if (garbled >= length / 3) {
+    return 'noText';
   }
-  if (lengthOf(runs) >= FULL_PAGE) {
-    return false;
+  if (garbled >= GARBLED_PHRASE) {
+    return 'partUnread';
+  }
+  if (length >= FULL_PAGE) {
+    return null;
   }
   const {imageShare, pathSize} = await measureArtwork();
-  return imageShare >= SCAN_SHARE || pathSize >= OUTLINED_TEXT;
+  if (imageShare >= FULL_SCAN) {
+    return 'scan';
+  }
+  return imageShare >= PART_SCAN || pathSize >= OUTLINED_TEXT
+    ? 'partUnread'
+    : null;
+};
+
+// A stamp or some answers on a scan that nobody can read do not make it a read page.
+const standsAlone = (typed, doubt) => {
+  const text = typed.map(run => run.text).join(' ');
+  return (
+    text.length > STAMP &&
+    (doubt !== 'scan' || text.match(PLAIN_WORD)?.length >= FEWEST_PLAIN_WORDS)
+  );
 };
 
 const boxOfRun = ({x, y, length, size, angle}, {width, height}) => {
@@ -50,7 +73,14 @@ const coverOf = boxes => {
  * Adds the words recognized on a page's picture to its typed runs. Typed text and
  * field values are exact, so they win where both have read the same spot.
  */
-export const mergeReadings = (page, typed, picture, recognized) => {
+export const mergeReadings = (
+  page,
+  layer,
+  doubt,
+  {picture, runs: recognized},
+) => {
+  // Where most fonts have a bad map, those too short to judge have one too.
+  const typed = doubt === 'noText' ? [] : layer.runs;
   const isTyped = coverOf([
     ...typed.map(run => boxOfRun(run, page)),
     ...page.widgets.filter(hasTypedValue).map(widget => widget.box),
@@ -69,6 +99,5 @@ export const mergeReadings = (page, typed, picture, recognized) => {
   if (hasSureText(added) || !typed.length) {
     return {runs: [...typed, ...added], confidence: confidenceOf(added)};
   }
-  // A stamp on a scan that nobody can read does not make it a read page.
-  return {runs: typed, confidence: lengthOf(typed) > STAMP ? 1 : 0};
+  return {runs: typed, confidence: standsAlone(typed, doubt) ? 1 : 0};
 };

@@ -1,11 +1,23 @@
 // Wingdings and its kin have no Unicode map. Their glyphs arrive as the letter
 // on the same key, or as that letter's code in the private block at U+F000.
-const KEYS = {'☐': 'opqr¨£\u0086', '☑': 'þýx', '✓': 'ü', '•': '§·Ølnuv'};
+const KEYS = {'☐': 'opqr¨£\u0086', '☑': 'þýx', '✓': 'ü', '•': '§·Øßlnuv'};
 const SYMBOLS = new Map(
   Object.entries(KEYS).flatMap(([symbol, keys]) =>
     Array.from(keys, key => [key, symbol]),
   ),
 );
+
+// Office's typefaces are often embedded with their ligatures mapped to these.
+const LIGATURES = {
+  Ɵ: 'ti',
+  Ʃ: 'tt',
+  ƫ: 'tti',
+  ƞ: 'tf',
+  Ƥ: 'fi',
+  ƥ: 'ffi',
+  ƪ: 'fl',
+};
+const MISMAPPED = new RegExp(`[${Object.keys(LIGATURES).join('')}]`, 'g');
 
 const NOT_PLAIN = /[^ -~]/;
 const PRIVATE = /[\ue000-\uf8ff]/g;
@@ -25,6 +37,7 @@ export const cleanText = text =>
         .normalize('NFKC')
         .replace(/\u00ad$/, '-')
         .replace(INVISIBLE, '')
+        .replace(MISMAPPED, glyph => LIGATURES[glyph])
         .replace(UNPRINTABLE, ' ')
         .replace(PRIVATE, glyph =>
           symbolFor(String.fromCharCode(glyph.charCodeAt(0) - 0xf000)),

@@ -6,6 +6,10 @@ import {cleanText, isSymbolFont, symbolFor} from './symbols';
 const OVERPRINT = 0.15;
 const OVERPRINT_CELL = 4;
 
+// PDF.js puts a space after each widely spaced letter, and no more between words.
+const SPACED_LETTERS = /^(?:[A-Za-zÀ-ÿ] ){3}(?:\S )*\S$/;
+const LONGEST_WORD = 14;
+
 const withoutOverprints = runs => {
   const cells = new Map();
   return runs.filter(run => {
@@ -36,7 +40,7 @@ const withoutOverprints = runs => {
 
 /**
  * Sorts a PDF's runs into those that are real text, which it cleans, and
- * `garbled`, the number of characters in fonts with a bad map.
+ * `garbled`, the number of characters that only OCR can make sense of.
  */
 export const siftTextLayer = runs => {
   let garbled = 0;
@@ -50,6 +54,11 @@ export const siftTextLayer = runs => {
     }
     own.forEach(run => {
       run.text = clean(run.text);
+      if (SPACED_LETTERS.test(run.text)) {
+        run.text = run.text.replace(/ /g, '');
+        run.runsTogether = run.text.length > LONGEST_WORD;
+        garbled += run.runsTogether ? run.text.length : 0;
+      }
     });
   });
   return {runs: withoutOverprints(runs.filter(run => run.text)), garbled};
