@@ -17,18 +17,19 @@ const partUnder = (heading, sentences) => {
   const isLow = box.y > LOWER_PAGE;
   const isAside = /\(\s*(?:for )?\w+ use/i.test(heading.text.slice(3));
   const left = box.x > 0.5 || isAside ? box.x - SIDE_MARGIN : 0;
-  const end = !isLow && right(box) < 0.4 ? 0.5 : 1;
-  const resumes = sentences.find(
-    ({says, paragraph}) =>
-      says.applicantPart &&
-      paragraph.box.y > bottom(box) &&
-      right(paragraph.box) > left,
+  const below = sentences.filter(
+    ({paragraph}) => paragraph.box.y > bottom(box),
   );
-  const reach = isLow || heading.says.restOfPage ? 1 : box.y + DEPTH_HIGHER_UP;
-  const floor =
-    isAside && !isLow
-      ? bottom(box)
-      : Math.min(reach, resumes?.paragraph.box.y ?? 1);
+  const resumes = below.find(
+    ({says, paragraph}) => says.applicantPart && right(paragraph.box) > left,
+  );
+  const runsToFoot =
+    isLow ||
+    heading.says.restOfPage ||
+    (left === 0 && !below.some(({says}) => says.applicantData));
+  const end = !runsToFoot && right(box) < 0.4 ? 0.5 : 1;
+  const reach = runsToFoot ? 1 : box.y + (isAside ? box.h : DEPTH_HIGHER_UP);
+  const floor = Math.min(reach, resumes?.paragraph.box.y ?? 1);
   return {x: left, y: box.y, w: end - left, h: floor - box.y};
 };
 

@@ -14,7 +14,6 @@ export const studyPage = ({lines, widgets = []}) => {
   const rows = toRows(lines.filter(line => line.text.trim() !== ''));
   const sentences = toParagraphs(rows).flatMap(toSentences);
   const isForOffice = findOfficeParts(sentences);
-  // A footer that speaks to the reader often follows the office's box.
   const forApplicant = sentences.filter(
     ({paragraph, says}) => says.toReader || !isForOffice(paragraph.box),
   );

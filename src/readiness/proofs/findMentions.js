@@ -5,9 +5,11 @@ import {judge} from './judge';
 import {findHeadings} from './lists';
 
 const WORDS_ON_A_DENSE_PAGE = 80;
+const SENTENCES_ON_A_DENSE_PAGE = 8;
 const LONGEST_QUOTED_HEADING = 140;
 const PAGE_FOOT = 0.75;
 const PAGE_HEAD = 0.2;
+const SENTENCES_IN_A_HEADER = 4;
 const BLANKS = new RegExp(BLANK, 'g');
 
 const tidy = text => text.replace(BLANKS, '____').replace(/\s+/g, ' ');
@@ -28,6 +30,23 @@ export const underHeading = (mention, quote) => ({
   end: quote.length + mention.end,
 });
 
+/** What the page as a whole says, which can change how one sentence reads. */
+const describePage = sentences => {
+  const wordCount = sentences.reduce((sum, {words}) => sum + words.length, 0);
+  const payouts = sentences.filter(({says}) => says.payout);
+  const isDense =
+    wordCount > WORDS_ON_A_DENSE_PAGE ||
+    sentences.length > SENTENCES_ON_A_DENSE_PAGE;
+  const isHeadedSo = payouts.some(
+    ({paragraph, text}) => paragraph.box.y < PAGE_HEAD && !text.endsWith('.'),
+  );
+  return {
+    isDense,
+    paysOut: isDense && (isHeadedSo || payouts.length >= 3),
+    says: sentences.reduce((all, {says}) => Object.assign(all, says), {}),
+  };
+};
+
 const mentionsIn = (sentence, heading, page) => {
   const {text, words} = sentence;
   return judge(sentence, heading, page).map(
@@ -47,14 +66,15 @@ const mentionsIn = (sentence, heading, page) => {
 const findRunOn = (sentences, page) => {
   const first = sentences.findIndex(({paragraph}) => paragraph.marker);
   const box = sentences[first]?.paragraph.box;
-  if (!box || box.y > PAGE_HEAD) {
-    return [];
+  if (!box || box.y > PAGE_HEAD || first > SENTENCES_IN_A_HEADER) {
+    return null;
   }
   const heading = {...readWording('Submit:'), paragraph: {box}};
   const {headings} = findHeadings([heading, ...sentences.slice(first)]);
-  return sentences
+  const mentions = sentences
     .filter(sentence => headings.get(sentence) === heading)
     .flatMap(sentence => mentionsIn(sentence, heading, page));
+  return {marker: sentences[first].paragraph.marker, mentions};
 };
 
 /**
@@ -62,13 +82,7 @@ const findRunOn = (sentences, page) => {
  * reaches the foot of the page; the next page's `runOn` counts only after one.
  */
 export const findMentions = sentences => {
-  const page = {
-    isDense:
-      sentences.reduce((sum, {words}) => sum + words.length, 0) >
-      WORDS_ON_A_DENSE_PAGE,
-    isForAnyAge: sentences.some(({says}) => says.ifMinor),
-    paysOut: sentences.some(({says}) => says.payout),
-  };
+  const page = describePage(sentences);
   const {headings, openList} = findHeadings(sentences);
   const asking = new Set();
   const mentions = sentences.flatMap(sentence => {
@@ -84,7 +98,9 @@ export const findMentions = sentences => {
   const runsOn = openList?.bottom > PAGE_FOOT && asking.has(openList.heading);
   return {
     mentions,
-    openList: runsOn ? quoteHeading(openList.heading) : null,
+    openList: runsOn
+      ? {quote: quoteHeading(openList.heading), marker: openList.marker ?? null}
+      : null,
     runOn: findRunOn(sentences, page),
   };
 };
@@ -94,4 +110,4 @@ export const findTypedMentions = typed =>
   typed
     .split('\n')
     .flatMap(text => toSentences({text, spans: []}))
-    .flatMap(sentence => mentionsIn(sentence, undefined, {isTyped: true}));
+    .flatMap(sentence => mentionsIn(sentence, undefined, describePage([])));

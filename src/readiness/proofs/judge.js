@@ -1,30 +1,12 @@
-import {isCaption} from '../text/sentences';
-import {isSilenced} from './silence';
+import {SIGNERS} from '../rules/signers';
+import {howAsked} from './asking';
+import {isFee, isSilenced} from './silence';
 
 const SUPPORTING = 'supporting_attachment';
-
-// How many words may stand between a cue and the proof that it asks for.
-const REACH_FORWARD = {send: 18, copy: 5, must: 3, need: 5};
-const REACH_BACK = {sent: 12, copy: 0, must: 1, need: 1};
 
 // A rank orders the evidence. Likelihood outweighs all the rest together.
 const MERIT = {likely: 100, asked: 20, exactName: 8, unconditional: 4};
 const CLEAREST_LENGTH = 10;
-
-/** How closely the sentence's own words ask for a proof: 0 to 1, or 0 for not at all. */
-const closeness = (hit, cues) =>
-  cues.reduce((best, cue) => {
-    const isForward = cue.from <= hit.from;
-    const reach = (isForward ? REACH_FORWARD : REACH_BACK)[cue.role];
-    const distance = Math.max(
-      0,
-      isForward ? hit.from - cue.to : cue.from - hit.to,
-    );
-    const weight = cue.role === 'send' || cue.role === 'sent' ? 1 : 0.5;
-    return distance <= reach
-      ? Math.max(best, weight * (1 - distance / (reach + 1)))
-      : best;
-  }, 0);
 
 const likelihoodOf = (says, isAskedByLayout) => {
   const isOrdered =
@@ -34,8 +16,13 @@ const likelihoodOf = (says, isAskedByLayout) => {
     : 'possible';
 };
 
+/** Any paper that is asked for is a supporting attachment too. */
+const isPaper = hit =>
+  hit.role !== 'act' && hit.kind !== 'guardian_signature' && !isFee(hit);
+
 const isLabel = ({hasBlank, text, paragraph}) =>
-  (hasBlank || text.endsWith(':')) && paragraph.marker !== 'bullet';
+  text.endsWith('?') ||
+  ((hasBlank || text.endsWith(':')) && paragraph.marker !== 'bullet');
 
 /** A list of papers may name some that no table knows. */
 const isUnknownPaper = (sentence, heading) =>
@@ -80,10 +67,7 @@ export const judge = (sentence, heading, page) => {
 
   proofs.forEach(hit => {
     const {role, from, to} = hit;
-    const asked = Math.max(
-      closeness(hit, hits),
-      isListed || role === 'act' ? 0.6 : 0,
-    );
+    const asked = howAsked(hit, sentence, isListed);
     const isAsked = asked > 0;
     const needsAsking = role === 'paper' || role === 'money';
     if (
@@ -92,20 +76,21 @@ export const judge = (sentence, heading, page) => {
     ) {
       return;
     }
-    // A line to sign on is an order, unless the page keeps it for minors.
+    // A line to sign on is an order, unless the page keeps it for some people.
     const isLineToSign =
       role === 'act' &&
-      isCaption(sentence) &&
-      !(hit.kind === 'guardian_signature' && page.isForAnyAge);
+      hit.kind in SIGNERS &&
+      !/[.?]$/.test(sentence.text) &&
+      !page.says[`sometimes:${hit.kind}`];
     const likelihood = likelihoodOf(says, isListed || isLineToSign);
     const rank = rankOf({hit, likelihood, asked, says, length: words.length});
-    const isPaper =
-      role === 'paper' || role === 'named' || hit.kind === 'receipt';
-    (isPaper && isAsked ? [hit.kind, SUPPORTING] : [hit.kind]).forEach(kind => {
-      if (rank > (best.get(kind)?.rank ?? 0)) {
-        best.set(kind, {kind, likelihood, rank, from, to});
-      }
-    });
+    (isPaper(hit) && isAsked ? [hit.kind, SUPPORTING] : [hit.kind]).forEach(
+      kind => {
+        if (rank > (best.get(kind)?.rank ?? 0)) {
+          best.set(kind, {kind, likelihood, rank, from, to});
+        }
+      },
+    );
   });
   return [...best.values()];
 };

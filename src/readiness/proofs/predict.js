@@ -1,4 +1,4 @@
-import {CATEGORY_DEFAULTS} from '../rules/categories';
+import {CATEGORY_DEFAULTS} from '../rules/papers';
 import {findTypedMentions, underHeading} from './findMentions';
 
 export const PROOF_KINDS = [
@@ -14,8 +14,11 @@ export const PROOF_KINDS = [
 const OFF_PAGE = {pageId: null, page: null};
 
 const mentionsOn = ({mentions, runOn}, openList) =>
-  openList
-    ? [...runOn.map(mention => underHeading(mention, openList)), ...mentions]
+  runOn && openList && (openList.marker ?? runOn.marker) === runOn.marker
+    ? [
+        ...runOn.mentions.map(item => underHeading(item, openList.quote)),
+        ...mentions,
+      ]
     : mentions;
 
 const fromPages = pages =>

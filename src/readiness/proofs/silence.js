@@ -1,5 +1,5 @@
 const LONGEST_PLAIN_SENTENCE = 14;
-const LONGEST_LABEL = 4;
+const SHORTEST_PLAIN_SENTENCE = 3;
 const REFUSAL_REACH = 14;
 
 const textBetween = ({text, words}, first, second) =>
@@ -93,27 +93,38 @@ const isBoilerplate = ({sentence: {says}}) => says.boilerplate && !says.firm;
 const isForLater = ({hit, sentence: {says}, heading}) =>
   (says.later || heading?.says.later) && !says.firm && hit.role !== 'act';
 
-/** An everyday word that nothing asks for, in a label, a question or small print. */
-const isInPassing = ({hit, sentence, isAsked, page}) => {
-  if (hit.role !== 'loose' || isAsked || page.isTyped) {
-    return false;
-  }
-  const {words, text, says, hasBlank} = sentence;
-  const isLabel =
-    !text.endsWith('.') &&
-    (hasBlank || words.length <= LONGEST_LABEL || page.isDense);
-  return (
-    (isLabel && page.isDense) ||
-    text.endsWith('?') ||
-    (page.isDense && (says.promise || words.length > LONGEST_PLAIN_SENTENCE)) ||
-    (hit.kind === 'payment_proof' && page.isDense && page.paysOut)
-  );
-};
+/** Money to be sent, as against a paper that proves a payment. */
+export const isFee = ({kind, role}) =>
+  kind === 'payment_proof' && role !== 'named' && role !== 'paper';
+
+const isPaidToUser = ({hit, sentence, page}) =>
+  isFee(hit) && page.paysOut && !sentence.says.firm;
+
+const isBulleted = ({paragraph, words, hasBlank}) =>
+  paragraph.marker === 'bullet' &&
+  !hasBlank &&
+  words.length <= LONGEST_PLAIN_SENTENCE / 2;
+
+/**
+ * An everyday word that nothing asks for counts in a plain sentence. On a full
+ * page it also turns up in labels, questions, undertakings and small print.
+ */
+const isInPassing = ({hit, sentence, isAsked, page}) =>
+  hit.role === 'loose' &&
+  !isAsked &&
+  page.isDense &&
+  !(isBulleted(sentence) && hit.kind !== 'payment_proof') &&
+  (!sentence.text.endsWith('.') ||
+    sentence.says.promise ||
+    sentence.words.length < SHORTEST_PLAIN_SENTENCE ||
+    sentence.words.length > LONGEST_PLAIN_SENTENCE ||
+    (hit.kind === 'payment_proof' && page.says.income));
 
 const EXCEPTIONS = [
   isRefused,
   asksForDetail,
   isAboutSomethingElse,
+  isPaidToUser,
   isSpareSheet,
   isBoilerplate,
   isForLater,

@@ -4,11 +4,11 @@ const THING =
 const FORM = 'form|application|claim|request|registration|petition|submission';
 
 export const CUES = {
-  /** Makes a proof likely even under a condition, and asks for one beside it. */
+  /** Makes a proof likely even under a condition. */
   must: ['must|required|require|mandatory|compulsory'],
 
   /** Makes a proof likely even under a condition, and outweighs small print. */
-  firm: ['attach|attached|attaching'],
+  firm: ['attach'],
 
   /** Asks for the papers that follow. */
   send: [
@@ -16,16 +16,19 @@ export const CUES = {
     'attaching|enclosing',
     `mail|post|email|fax|present|produce|show|supply|forward|lodge|return|file ${THING}`,
     'accompanied|supported by|with',
-    'along|together with',
+    `${FORM} .. along|together with`,
+    `${FORM} with`,
     'have|has attached|enclosed|included',
+    'i|we have provided|submitted',
     'attached|enclosed is|are|please|herewith|find',
   ],
 
   /** Asks for the papers that came before. */
   sent: [
-    'be|is|are also|hereby? submitted|provided|included|sent|presented|produced|furnished|uploaded|supplied|shown',
+    'be|is|are also|hereby? submitted|provided|included|sent|presented|produced|furnished|uploaded|supplied|shown|lodged',
     'attached|enclosed',
     'must|should|to accompany',
+    'along|together with',
     `with this|your|the completed? ${FORM}`,
   ],
 
@@ -33,12 +36,16 @@ export const CUES = {
   copy: ['copy|photocopy|xerox|scan|scanned|attested|original'],
 
   /** Asks for the paper near it. */
-  need: ['need|needed', 'not|cannot ... without'],
+  need: [
+    'need|needed|required|require|mandatory|compulsory',
+    'must have|be|show|list|contain',
+    'not|cannot ... without',
+  ],
 
   /** An order with no paper as its object. */
   order: [
-    'please|should|shall also? sign|pay|initial',
-    '^ sign|pay|make|initial|have|ask',
+    'please|kindly|should|shall also? sign|pay|initial|make|have|obtain',
+    '^ sign|pay|make|initial|have|ask|obtain',
     'to be .. signed|completed|filled',
   ],
 
@@ -47,6 +54,7 @@ export const CUES = {
     'where|when|as|wherever applicable|appropriate|necessary|relevant|needed|available',
     'in the? case|event of|that',
     'should you',
+    'or 2|b',
     'other than',
     'applicable only|for|to',
     'only for',
@@ -54,10 +62,16 @@ export const CUES = {
   ],
 
   /** Shows that only some applicants need a parent. */
-  ifMinor: [
+  'sometimes:guardian_signature': [
     'under|below .. 16|18|19|21|eighteen',
     'if|for .. minor',
     'less|younger than 18',
+  ],
+
+  /** Shows that only some applicants need a witness. */
+  'sometimes:signed_supporting_page': [
+    'cannot|unable|cant to? sign',
+    'signed|sign by|with a|an? mark|x',
   ],
 
   /** Points on to a list. */
@@ -84,4 +98,15 @@ export const CUES = {
 
   /** A line that leads to an address, not to a list. */
   address: ['to|at ^', 'following address', 'address below'],
+};
+
+const setOf = words => new Set(words.split(' '));
+
+/** Just enough grammar to tell whether a paper is the object of a cue. */
+export const GRAMMAR = {
+  prepositions: setOf(
+    'for in on upon to from at by about regarding after before showing listing stating itemizing',
+  ),
+  determiners: setOf('a an the your my our their his her any all each one two'),
+  joiners: setOf('and or with plus including as'),
 };

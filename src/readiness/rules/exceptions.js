@@ -15,8 +15,9 @@ export const EXCEPTIONS = {
     'prior to receipt',
     'acknowledge|acknowledged|acknowledging|confirm the? receipt',
     'receipt of|by',
-    'receipt and? expenditure|disbursement',
-    'return|read|delivery|gross|tax|business|cash receipt',
+    'file|filed|filing .. tax return',
+
+    'return|read|delivery|gross|tax|business|temporary receipt',
     'we|will .. send|issue|provide|email|mail|receive you? a|an|the|your? receipt|invoice|copy?',
     'receipt|invoice will be issued|sent|emailed|mailed|provided|given',
     // Money that is not paid with the form.
@@ -30,11 +31,14 @@ export const EXCEPTIONS = {
     'member|employee|student|tax|taxpayer|email|mail|user|login|customer|policy|group|provider|plan|subscriber|case|claim|employer|client|patient|vehicle|transaction|application|account|participant|vendor id|identification',
     'this|these document|certificate|affidavit|attestation',
     'request|obtain|receive|received|given|get|make|print .. copy of?',
-    'copy|photocopy of this|the completed|signed? form|application|authorization|authorisation|agreement|notice|consent|release|request',
+    'copy|photocopy of this',
+    'copy|photocopy of the completed|signed? form|application|authorization|authorisation|agreement|notice|consent|release|request',
+    'satisfactory evidence of? identification|identity?',
+    'change|update .. id|identity document',
     'photo|photograph release|consent|permission|policy',
     // Verbs that order no paper.
     'provide|include|submit|supply|furnish|send .. information|detail|name|number|description|explanation|answer|reason|service|care|treatment',
-    'may|which|that|not|could include',
+    'may|which|that|this|these|could|fee|cost|expense|example include',
     'see|refer|per|read|in|on to? the? attached|enclosed',
     'required field|information',
     'if|as|where|when required',
@@ -61,7 +65,7 @@ export const EXCEPTIONS = {
     'no .. is|are? required|needed|necessary',
     'no fee|payment|receipt|charge|document',
     '^ please? keep|retain|save',
-    'should|must|to|please keep|retain',
+    'should|must|to|please also|always? keep|retain',
     'unacceptable',
     'not sufficient|acceptable',
   ],
@@ -75,7 +79,7 @@ export const EXCEPTIONS = {
   /** Ends the reach of a refusal. */
   turn: ['but|instead|however|please|only|just'],
   /** Turns a refusal into a demand. */
-  without: ['without|unless|until'],
+  without: ['without|unless'],
 
   spareSheet: [
     `${EXTRA} .. ${SHEET}`,
@@ -91,9 +95,12 @@ export const EXCEPTIONS = {
     'may|might be? required|need|require you? to',
     'agree|undertake|promise to provide|furnish|submit|supply|produce',
     'right to request|require|ask',
+    'you may|can request|ask',
     'i|we .. understand ... provide|submit|furnish',
     'i|we must|will|shall provide|furnish|produce',
     'i|we hereby? authorize|authorise',
+    'i|we will|may be required',
+    'i|we agree that',
   ],
 
   boilerplate: [
@@ -113,9 +120,17 @@ export const EXCEPTIONS = {
     'i|we .. agree|understand|certify|declare|undertake|promise|acknowledge|confirm|accept|will|shall',
   ],
 
-  /** On a page that speaks of these, a bare "payment" is made to the user. */
+  /** On a page that speaks of these, a passing "payment" is made to the user. */
+  income: ['claim|refund|beneficiary|benefit|income|loan|salary|wage'],
+  /** A page that is about these takes no fee: its cheques go to the user. */
   payout: [
-    'claim|reimbursement|reimburse|refund|rebate|beneficiary|payee|benefit|income|loan|salary|wage',
+    'reimbursement|reimbursed|rebate|payee|claimant',
+    'your|this|of claim',
+    'claim|expense form|report|voucher',
+    'check|cheque|refund|payment request|requisition',
+    'fee waiver|exemption|deferral',
+    'waiver|exemption|deferral of|from .. fee',
+    'direct deposit|credit',
   ],
 
   /** Sentences in which a kind's everyday words are about something else. */
@@ -140,6 +155,11 @@ export const EXCEPTIONS = {
     'do not write|complete|fill below|in this .. line|space|area|box|section',
     'completed|filled in|up|out? by the? office|staff|bank|branch|clerk',
   ],
+  /** Shows that an office part high on a page does not run to its foot. */
+  applicantData: [
+    'you|your|my|our|birth|dob|address|phone|telephone|mobile|email|surname|parent',
+  ],
+  /** A footer that speaks to the reader often follows the office's box. */
   toReader: ['please|you|your'],
   restOfPage: ['below this line', 'this page'],
   /** Ends an office part, or a list. */

@@ -12,13 +12,14 @@ const OWNER = 'your|the|their|his|her|my|applicant|child|parent|student';
 const IDENTITY = 'id|identity|identification';
 const HOME = 'address|residence|residency|domicile|occupancy';
 const LICENCE = 'license|licence|lic';
-const SHOWING = 'showing|shows|show|confirming|verifying|proving|bearing';
+const SHOWING =
+  'showing|shows|show|confirming|verifying|proving|bearing|verify|confirm|prove';
 
 export const PAPERS = {
   id_copy: {
     named: [
       `photo|photographic|picture|pictured ${IDENTITY}`,
-      `${IDENTITY} document|documentation|proof`,
+      `${IDENTITY} proof`,
       `${PROOF} of ${OWNER}? age|name? and|or? ${IDENTITY}`,
       `government|govt|state issued photo|picture? ${IDENTITY}`,
       `form|piece of valid|acceptable|personal|current? ${IDENTITY}`,
@@ -27,6 +28,7 @@ export const PAPERS = {
       'kyc document',
       'officially valid document',
     ],
+    loose: [`${IDENTITY} document|documentation`],
     paper: [
       'id|identification',
       `${IDENTITY} card`,
@@ -44,20 +46,23 @@ export const PAPERS = {
 
   proof_of_address: {
     named: [
-      `${PROOF} of .. ${HOME}`,
+      `${PROOF} of ${OWNER}? . ${HOME}`,
+      `${PROOF} of .. and|or . ${HOME}`,
       `${HOME}|residential proof`,
-      'utility|electricity|rates bill',
-      'council tax bill|statement',
+
       'residency document|documentation',
     ],
+    loose: ['utility bill'],
     paper: [
-      'gas|water|electric|phone|telephone|power|energy|hydro|cable|landline bill',
+      'council tax bill|statement',
+      'rates notice|bill',
+      'electricity|gas|water|electric|phone|telephone|power|energy|hydro|cable|landline bill',
       `verification of ${OWNER}? ${HOME}`,
       `${HOME} verification`,
       'tenancy|lease|rent agreement',
       'ration card',
       'domicile|residence|residential certificate',
-      `document|statement|letter|bill|mail .. ${SHOWING} your .. ${HOME}`,
+      `document|statement|letter|bill|mail|following .. ${SHOWING} ${OWNER} .. ${HOME}`,
     ],
   },
 
@@ -68,8 +73,10 @@ export const PAPERS = {
       'itemized|itemised|detailed .. bill|billing',
       'itemized|itemised statement|account',
       'original|final|medical|hospital|pharmacy|repair|vet|hotel|paid|main|doctor bill',
-      'all|the|of|and|or|attach|submit|enclose bill',
-      '^ bill',
+      'all|of|and|attach|submit|enclose the|your? bill',
+      'receipt of .. purchase|expense',
+      '^ bill ^',
+      '^ bill and|or|for|from',
       'bill of sale',
       'explanation of benefit',
       'eob|superbill',
@@ -83,6 +90,7 @@ export const PAPERS = {
       `${PROOF}|confirmation of .. payment|remittance|deposit`,
       'payment|transfer|transaction proof|confirmation|slip|screenshot',
       'fee|payment|deposit|transfer receipt',
+      'receipt evidencing|showing|confirming . payment',
     ],
     loose: ['payment', 'fee paid'],
     paper: [
@@ -91,18 +99,30 @@ export const PAPERS = {
       'deposit|bank|teller slip',
       'challan|counterfoil',
       'remittance advice',
+      'receipt of|for the? . payment|fee',
     ],
     money: [
-      'fee|cheque|remittance',
+      'cheque',
+      'your|with|and remittance',
+      'with|and|plus a|an|the|your|$|all|any .. fee',
+      'with|and|plus . fee',
+      'with|and|plus your|full|the? payment',
+      '^ fee',
+      'application|registration|processing|entry|membership|filing|permit|appropriate|applicable|required|prescribed|correct|relevant fee',
+      '$ .. fee',
       'a|your|the|my|personal|cashier|certified|by|with|and check',
       'check enclosed|attached',
       'money|postal|pay|cashier order',
       'demand|bank|banker draft',
       'membership|annual|your|with|and dues|subscription',
-      'a|your|the|with deposit',
+      'with|and a|your|the|$? . deposit',
     ],
     act: [
-      'check|cheque|order|draft|dd|payment ... payable to|at',
+      'check|cheque|order|draft|dd ... payable to|at',
+      'include|enclose|submit|send|remit|attach|mail a|the|your|all|any? . fee|deposit|dues',
+      'fee|dues|deposit .. must accompany',
+      'fee|dues|deposit is|are? enclosed|attached',
+      'fee|dues|deposit|payment .. due|required|payable with|at .. application|registration|form|submission',
       'make|write all|your|a|the|out? check|cheque .. to|payable',
       'check|cheque .. made out? to',
       'cheque|draft|dd ... in favour|favor of',
@@ -111,10 +131,10 @@ export const PAPERS = {
       'check|cheque or money|postal order',
       'application|registration|processing|entry|membership|admission|enrolment|enrollment|permit fee of|is? $|rs|inr',
       '$|rs .. application|registration|processing|entry|membership fee',
-      'non refundable .. fee|deposit',
-      'nonrefundable .. fee|deposit',
-      'fee|dues|deposit ... must be paid',
-      'total fee|amount? due',
+      'non refundable .. fee',
+      'nonrefundable .. fee',
+      'fee|dues|deposit .. must be paid|included|submitted|enclosed',
+      'total fee due',
     ],
   },
 
@@ -147,6 +167,7 @@ export const PAPERS = {
       'cancelled|canceled cheque',
       'cover|covering|award|offer|acceptance|admission|denial|approval letter',
       'letter of acceptance|offer|admission|administration|intent',
+      'a letter of|from',
       'site|floor|plot plan',
       'written|repair|itemized|itemised estimate|quote|quotation',
       'boarding pass',
@@ -160,7 +181,18 @@ export const PAPERS = {
       'must|should accompany this|the|your .. form|application|claim|request',
       'i|we have|am|are attached|enclosed|attaching|enclosing',
       'to be attached|enclosed',
+      'must|should also? be submitted|included|provided|sent|filed|lodged along|together? with this|the|your',
+      'size photo|photograph',
+      '^ photo|photograph here? ^',
+      '^ recent|passport|applicant|student|candidate|child . photo|photograph here? ^',
+      '^ copy|photocopy of',
       'document required|checklist|enclosed|attached',
     ],
   },
 };
+
+/** Proofs that a category makes possible, whatever the form says. */
+export const CATEGORY_DEFAULTS = new Map([
+  ['reimbursement', ['receipt']],
+  ['insurance', ['receipt']],
+]);

@@ -4,10 +4,11 @@ import {createWordReader, stemOf} from './words';
  * A phrase is words parted by spaces. Case, plurals and punctuation are ignored.
  *
  *   id|passport   either word         your?   a word that may be left out
- *   ..            up to 3 words       ...     up to 8 words
+ *   . .. ...      a gap of up to 1, 3 or 8 words
  *   ^             the sentence starts here (first) or ends here (last)
  */
 const GAPS = new Map([
+  ['.', 1],
   ['..', 3],
   ['...', 8],
 ]);

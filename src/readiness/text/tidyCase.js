@@ -11,7 +11,10 @@ export const tidyCase = text =>
         /[A-Z\u00c0-\u00de][A-Z\u00c0-\u00de'’]*(?![\w]|-\d)/g,
         (word, offset) => {
           const lower = word.toLowerCase();
-          if (offset > 0 && SMALL_WORDS.test(lower)) {
+          const isPartLetter =
+            /(?:PART|FORM|SECTION) $/.test(text.slice(0, offset)) &&
+            word === 'A';
+          if (offset > 0 && !isPartLetter && SMALL_WORDS.test(lower)) {
             return lower;
           }
           return INITIALS.test(lower) ? word : word[0] + lower.slice(1);

@@ -1,9 +1,10 @@
+// OCR often loses the slash in "Parent/Guardian".
 const WORD =
-  /(?:[a-z]\.){2,4}|[a-z\d\u00c0-\u024f]+(?:['’`][a-z]{1,2}\b|\(e?s\))?|[$£€₹#&]/gi;
+  /parent(?=.?guardian)|(?:[a-z]\.){2,4}|[a-z\d\u00c0-\u024f]+(?:['’`][a-z]{1,2}\b|\(e?s\))?|[$£€₹#&]/gi;
 const SYMBOLS = {'£': '$', '€': '$', '₹': '$', '#': 'number', '&': 'and'};
 
 // "Submit" gives an order; "includes" only describes.
-const KEEPS_ITS_S = /(?:[sui]s|^(?:includes|provides|shows|sends|does|news))$/;
+const KEEPS_ITS_S = /(?:[sui]s|^(?:includes|provides|shows|sends|does|dues))$/;
 
 // Letters that OCR takes for one another, each set folded to one spelling.
 const LOOK_ALIKES = /rn|vv|[l1t0c5]/g;
@@ -41,6 +42,31 @@ export const stemOf = word => {
 
 const shapeOf = stem => stem.replace(LOOK_ALIKES, letters => FOLDED[letters]);
 
+// No other English word is one letter away from these, so a near miss is a slip.
+const KEY_WORDS = [
+  'signature',
+  'guardian',
+  'receipt',
+  'invoice',
+  'certificate',
+  'photograph',
+  'document',
+  'identification',
+  'physician',
+];
+
+const isOneLetterOff = (a, b) => {
+  if (Math.abs(a.length - b.length) > 1) {
+    return false;
+  }
+  let same = 0;
+  while (same < a.length && a[same] === b[same]) {
+    same++;
+  }
+  const tail = Math.max(a.length, b.length) - same - 1;
+  return tail === 0 || a.slice(-tail) === b.slice(-tail);
+};
+
 const MOST_REMEMBERED = 20000;
 
 /**
@@ -63,10 +89,13 @@ export const createWordReader = vocabulary => {
     if (vocabulary.has(stem)) {
       return stem;
     }
+    if (stem.length < SHORTEST_MENDED) {
+      return shortSlips.get(stem) ?? stem;
+    }
     return (
-      (stem.length < SHORTEST_MENDED
-        ? shortSlips.get(stem)
-        : byShape.get(shapeOf(stem))) ?? stem
+      byShape.get(shapeOf(stem)) ??
+      KEY_WORDS.find(word => isOneLetterOff(word, stem)) ??
+      stem
     );
   };
 
