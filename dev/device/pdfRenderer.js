@@ -1,4 +1,7 @@
+import {Mutex} from 'async-mutex';
 import {newCanvas, savePicture} from './canvas';
+
+const KEEP_OPEN_MS = 20000;
 
 const asset = path =>
   new URL(`/node_modules/pdfjs-dist/${path}`, location.href).href;
@@ -12,16 +15,26 @@ const start = async () => {
   return {pdfjs, worker: new pdfjs.PDFWorker({port, verbosity: 0})};
 };
 
+/** Draws as Android does: the page itself, without its fields and their values. */
 export const createPdfRenderer = files => {
+  const lock = new Mutex();
   let starting;
+  let open = null;
+  let idleTimer;
 
-  return {
-    drawsFieldValues: true,
+  const close = async () => {
+    await open?.task.destroy();
+    open = null;
+  };
 
-    render: async (path, pageIndex, {longEdge}) => {
-      const {pdfjs, worker} = await (starting ??= start());
+  const draw = async (path, pageIndex, longEdge) => {
+    const {pdfjs, worker} = await (starting ??= start());
+    const blob = await files.blob(path);
+    const key = `${path} ${blob.size} ${blob.lastModified}`;
+    if (open?.key !== key) {
+      await close();
       const task = pdfjs.getDocument({
-        data: await files.read(path),
+        data: await blob.bytes(),
         worker,
         standardFontDataUrl: asset('standard_fonts/'),
         cMapUrl: asset('cmaps/'),
@@ -29,20 +42,33 @@ export const createPdfRenderer = files => {
         iccUrl: asset('iccs/'),
         verbosity: 0,
       });
-      try {
-        const page = await (await task.promise).getPage(pageIndex + 1);
-        const {width, height} = page.getViewport({scale: 1});
-        const scale = longEdge / Math.max(width, height);
-        const {canvas} = newCanvas(width * scale, height * scale);
-        await page.render({
-          canvas,
-          viewport: page.getViewport({scale}),
-          annotationMode: pdfjs.AnnotationMode.ENABLE,
-        }).promise;
-        return await savePicture(files, canvas);
-      } finally {
-        await task.destroy();
-      }
+      open = {key, task};
+    }
+    const page = await (await open.task.promise).getPage(pageIndex + 1);
+    const {width, height} = page.getViewport({scale: 1});
+    const scale = longEdge / Math.max(width, height);
+    const {canvas} = newCanvas(width * scale, height * scale);
+    await page.render({
+      canvas,
+      viewport: page.getViewport({scale}),
+      annotationMode: pdfjs.AnnotationMode.DISABLE,
+      // Drawing for display waits for frames, which a hidden tab never gets.
+      intent: 'print',
+    }).promise;
+    page.cleanup();
+    return canvas;
+  };
+
+  return {
+    drawsFieldValues: false,
+
+    render: async (path, pageIndex, {longEdge}) => {
+      clearTimeout(idleTimer);
+      idleTimer = setTimeout(() => lock.runExclusive(close), KEEP_OPEN_MS);
+      const canvas = await lock.runExclusive(() =>
+        draw(path, pageIndex, longEdge),
+      );
+      return savePicture(files, canvas);
     },
   };
 };

@@ -6,18 +6,18 @@ import {MAX_PAGES} from 'utils/limits';
 import {measureArtwork} from './artwork';
 import {asksForRendering, declaresImage} from './rawNames';
 import {runsOf} from './runs';
+import {readTextContent} from './textContent';
 import {widgetsOf} from './widgets';
 
-// The phone decodes each read from base64 on the JavaScript thread.
-const LARGEST_READ = 384 * 1024;
-
+// To mend a file PDF.js asks for all of it, which is too much to search.
+const LARGEST_SEARCH = 512 * 1024;
 // With fewer bytes to a page, a file has no room for words drawn as outlines.
 const LIGHT_PAGE_BYTES = 4096;
 const NO_ARTWORK = {imageShare: 0, pathSize: 0};
 const ASKS_FOR_READER = /adobe|acrobat|please wait/i;
 
 // PDF.js only reads here: it draws nothing, fetches nothing and decodes no image.
-const OPTIONS = {
+export const PDFJS_OPTIONS = {
   disableAutoFetch: true,
   disableStream: true,
   disableFontFace: true,
@@ -30,15 +30,6 @@ const OPTIONS = {
   verbosity: 0,
 };
 
-const readRange = async (files, path, start, end) => {
-  const bytes = new Uint8Array(end - start);
-  for (let position = start; position < end; position += LARGEST_READ) {
-    const length = Math.min(LARGEST_READ, end - position);
-    bytes.set(await files.read(path, {position, length}), position - start);
-  }
-  return bytes;
-};
-
 const refuse = cause => {
   const locked = cause?.name === 'PasswordException';
   throw new AppError(locked ? 'pdfLocked' : 'pdfDamaged', {cause});
@@ -46,7 +37,7 @@ const refuse = cause => {
 
 // A form that was flattened can keep its XFA parts, but has a real page.
 const isPlaceholder = async page => {
-  const {items} = await page.getTextContent();
+  const {items} = await readTextContent(page);
   return items.length
     ? ASKS_FOR_READER.test(items.map(item => item.str).join(''))
     : !(await page.getOperatorList()).fnArray.length;
@@ -65,7 +56,7 @@ export const openDocument = async (files, path) => {
     imageSeen || size > LIGHT_PAGE_BYTES * (pdf?.numPages ?? MAX_PAGES);
   const notice = bytes => {
     flaggedAsXfa ||=
-      !pdf && bytes.length <= LARGEST_READ && asksForRendering(bytes);
+      !pdf && bytes.length <= LARGEST_SEARCH && asksForRendering(bytes);
     imageSeen ||= !mayHaveArtwork() && declaresImage(bytes);
   };
 
@@ -89,14 +80,15 @@ export const openDocument = async (files, path) => {
   const range = new PDFDataRangeTransport(size, null);
   range.requestDataRange = (start, end) => {
     bytesHeld += end - start;
-    readRange(files, path, start, end)
+    files
+      .read(path, {position: start, length: end - start})
       .then(bytes => {
         notice(bytes);
         return failure || range.onDataRange(start, bytes);
       })
       .catch(fail);
   };
-  const task = getDocument({...OPTIONS, range});
+  const task = getDocument({...PDFJS_OPTIONS, range});
   const close = () => {
     fail(new Error('The PDF was closed'));
     task.destroy().catch(() => {});
@@ -147,10 +139,8 @@ export const openDocument = async (files, path) => {
       withPage(index, async page => {
         const rotation = addTurns(page.rotate, turn);
         const viewport = page.getViewport({scale: 1, rotation});
-        const [text, annotations] = await Promise.all([
-          page.getTextContent(),
-          page.getAnnotations(),
-        ]);
+        const text = await readTextContent(page);
+        const annotations = await page.getAnnotations();
         return {
           width: viewport.width,
           height: viewport.height,

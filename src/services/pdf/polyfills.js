@@ -42,24 +42,25 @@ const iterators = Object.getPrototypeOf(Object.getPrototypeOf([].values()));
 
 globalThis.Iterator ??= Object.assign(function () {}, {prototype: iterators});
 
-const ITERATOR_HELPERS = {
-  find: (items, test) => items.find(test),
-  some: (items, test) => items.some(test),
-  every: (items, test) => items.every(test),
-  forEach: (items, visit) => items.forEach(visit),
-  filter: (items, test) => items.filter(test).values(),
-  map: (items, change) => items.map(change).values(),
-  toArray: items => items,
-};
+const addMethod = (prototype, name, value) =>
+  prototype[name] ??
+  Object.defineProperty(prototype, name, {
+    configurable: true,
+    writable: true,
+    value,
+  });
 
-Object.entries(ITERATOR_HELPERS)
-  .filter(([name]) => !iterators[name])
-  .forEach(([name, helper]) =>
-    Object.defineProperty(iterators, name, {
-      configurable: true,
-      writable: true,
-      value(callback) {
-        return helper(Array.from(this), callback);
-      },
-    }),
-  );
+['filter', 'find', 'some'].forEach(name =>
+  addMethod(iterators, name, function (test) {
+    const result = Array.from(this)[name](test);
+    return name === 'filter' ? result.values() : result;
+  }),
+);
+
+addMethod(iterators, 'toArray', function () {
+  return Array.from(this);
+});
+
+addMethod(ArrayBuffer.prototype, 'transferToFixedLength', function (length) {
+  return this.slice(0, length);
+});

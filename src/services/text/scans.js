@@ -80,7 +80,8 @@ export const mergeReadings = (
   {picture, runs: recognized},
 ) => {
   // Where most fonts have a bad map, those too short to judge have one too.
-  const typed = doubt === 'noText' ? [] : layer.runs;
+  const typed =
+    doubt === 'noText' ? [] : layer.runs.filter(run => !run.runsTogether);
   const isTyped = coverOf([
     ...typed.map(run => boxOfRun(run, page)),
     ...page.widgets.filter(hasTypedValue).map(widget => widget.box),

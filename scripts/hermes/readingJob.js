@@ -1,0 +1,106 @@
+// Takes each file from inspection to verdict with the app's own code.
+import {files, measure, runJob} from './job';
+import {assessForm, isUnclear, studyPage} from 'readiness';
+import {createInspector} from 'services/inspecting';
+import {createPdfs} from 'services/pdf';
+import {createPagePictures} from 'services/pictures';
+import {createStorage} from 'services/storage';
+import {createTextReader} from 'services/text';
+import {breathe} from 'utils/time';
+
+// Drawing and OCR are native work. Here every picture is one small blank JPEG.
+const blankPicture = async () => {
+  const path = `${files.cacheDir}/${Math.random()}.jpg`;
+  await files.write(path, await files.read('blank.jpg'));
+  return {path, width: 48, height: 48};
+};
+
+const tools = {
+  files,
+  images: {normalize: blankPicture, turn: blankPicture, crop: blankPicture},
+  pdfRenderer: {render: blankPicture},
+  recognizer: {recognize: async () => ({lines: []})},
+  storage: createStorage({files}),
+  pdfs: createPdfs({files}),
+};
+const inspector = createInspector(tools);
+const reader = createTextReader({
+  ...tools,
+  pagePictures: createPagePictures(tools),
+});
+
+const readPages = async (sourcePath, {mime, pageCount}) => {
+  const kind = mime === 'application/pdf' ? 'pdf_page' : 'image';
+  const pages = [];
+  for (let sourcePage = 0; sourcePage < pageCount; sourcePage++) {
+    pages.push(await reader.read({sourcePath, sourcePage, kind, turn: 0}));
+    await breathe();
+  }
+  await reader.close();
+  return pages;
+};
+
+const readBare = async path => {
+  const {getDocument} = await import('unpdf/pdfjs');
+  const {PDFJS_OPTIONS} = await import('services/pdf/document');
+  const task = getDocument({...PDFJS_OPTIONS, data: await files.read(path)});
+  const pdf = await task.promise;
+  for (let number = 1; number <= pdf.numPages; number++) {
+    const page = await pdf.getPage(number);
+    await page.getTextContent();
+    await page.getAnnotations();
+    page.cleanup();
+  }
+  await task.destroy();
+};
+
+const formOf = readings => ({
+  title: 'Form',
+  titleTyped: false,
+  notes: '',
+  category: 'General',
+  annotations: [],
+  predictions: [],
+  attachmentCount: 0,
+  pages: readings.map((reading, index) => ({
+    id: `page-${index}`,
+    readState: isUnclear(reading) ? 'unclear' : 'read',
+    fineFields: [],
+    findings: studyPage(reading),
+  })),
+});
+
+const take = async name => {
+  const path = tools.storage.locate(name);
+  const [part] = await inspector
+    .inspect(path)
+    .catch(error => [{refused: error.code ?? String(error)}]);
+  if (part.refused) {
+    return {found: part};
+  }
+  const reading = await measure(() => readPages(name, part));
+  const study = await measure(() => formOf(reading.result));
+  const verdict = await measure(() => assessForm(study.result));
+  const bare =
+    part.mime === 'application/pdf' && (await measure(() => readBare(path)));
+  return {
+    found: {pages: reading.result, form: study.result, verdict: verdict.result},
+    times: bare && {
+      reading: reading.ms,
+      bare: bare.ms,
+      check: study.ms + verdict.ms,
+      rerun: verdict.ms,
+      longestHold: reading.longestHold,
+    },
+  };
+};
+
+runJob(async ({names}) => {
+  // The first file also loads the libraries, so it is taken twice.
+  await take(names[0]);
+  const results = [];
+  for (const name of names) {
+    results.push(await take(name));
+  }
+  return results;
+});
