@@ -55,7 +55,7 @@ const NextStep = ({form, go}) => {
   if (step === 'reading') {
     return (
       <Card>
-        <ReadingProgress pages={form.pages} />
+        <ReadingProgress form={form} />
       </Card>
     );
   }

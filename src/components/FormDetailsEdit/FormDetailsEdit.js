@@ -60,7 +60,7 @@ const DetailsForm = ({form, justImported, onSaved}) => {
             <Row gap={12}>
               <Thumbnail page={form.pages[0]} width={48} />
               <Column grow>
-                <ReadingProgress pages={form.pages} />
+                <ReadingProgress form={form} />
               </Column>
             </Row>
           </Card>

@@ -4,6 +4,7 @@ export default {
   reading: (page, total) => `Reading page ${page} of ${total}`,
   previous: 'Previous page',
   next: 'Next page',
+  paused: 'Reading is paused',
   read: 'Read on this device',
   someUnclear: 'Some text is unclear. You can check it next.',
   unclear: 'Text unclear',

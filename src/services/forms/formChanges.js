@@ -33,7 +33,8 @@ export const createFormChanges = ({db, storage, checker, events}) => {
         ],
       });
       if (check) {
-        await checker.run(formId);
+        // The change itself is stored, so it must not be reported as failed.
+        await checker.run(formId).catch(error => events.emit('trouble', error));
       }
     });
 

@@ -27,6 +27,7 @@ export const createForms = ({db, storage, formChanges, reading}) => ({
       ]);
     return {
       ...form,
+      readingError: reading.stoppedBy(),
       pages,
       annotations,
       attachments,

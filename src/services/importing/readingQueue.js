@@ -65,6 +65,7 @@ const showsTheSame = (page, stored) =>
  */
 export const createReadingQueue = ({db, formChanges, textReader, events}) => {
   let idle = Promise.resolve();
+  let stoppedBy = null;
 
   const read = async page => {
     if (page.readAttempts > MAX_ATTEMPTS) {
@@ -110,6 +111,7 @@ export const createReadingQueue = ({db, formChanges, textReader, events}) => {
     });
 
   const readAll = async () => {
+    stoppedBy = null;
     let page = await db.pages.nextUnread();
     while (page) {
       const current = page;
@@ -134,10 +136,17 @@ export const createReadingQueue = ({db, formChanges, textReader, events}) => {
     (idle = idle
       .then(readAll)
       .finally(() => textReader.close())
-      .catch(error => events.emit('trouble', error)));
+      .catch(error => {
+        stoppedBy = error;
+        events.emit('changed');
+        events.emit('trouble', error);
+      }));
 
   return {
     wake,
+
+    /** The error that keeps pages from being stored, until the next `wake`. */
+    stoppedBy: () => stoppedBy,
 
     resume: async () => {
       const page = await db.pages.nextUnread();
