@@ -29,3 +29,5 @@ export const imageFile = async (page, name, text) => {
   const bytes = await page.evaluate(drawText, {text, type});
   return {name, mimeType: type, buffer: Buffer.from(bytes)};
 };
+
+export const CLAIM = 'Attach a copy of photo ID and a receipt. Signature:';
