@@ -1,1 +1,4 @@
-export {};
+import {defineRequest} from '../requests';
+
+export const preparePdf = defineRequest('sharing/prepare');
+export const sharePdf = defineRequest('sharing/share');
