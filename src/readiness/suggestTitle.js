@@ -28,7 +28,9 @@ const closeUp = text =>
 const couldBeHeading = ({text}) =>
   (text.match(/[a-z\u00c0-\u1fff]/gi) ?? []).length >
     Math.max(3, text.length * 0.55) &&
-  !/_{3}|\.{4}|@|www\.|https?:|[:?]$|[a-z]{4}\.(?: |$)|^[•☐(]/i.test(text) &&
+  !/_{3}|\.{4}|@|www\.|https?:|[:?]$|[a-z]{4}\.(?: |$)|^[•☐(=*]|[[\]]|^form \S*\d\S*$/i.test(
+    text,
+  ) &&
   !has(text, 'notTitle');
 
 const isProse = text => (text.match(/\b[a-z]{4}/g) ?? []).length > 1;

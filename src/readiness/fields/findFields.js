@@ -9,13 +9,17 @@ import {
   right,
 } from '../geometry';
 import {toRows} from '../text/rows';
-import {readWording} from '../text/wording';
-import {labelFromName, lastSentence, tidyLabel} from './labels';
+import {
+  asksToSign,
+  labelFromName,
+  labelFromTooltip,
+  lastSentence,
+  tidyLabel,
+} from './labels';
 import {findPrintedFields} from './printedFields';
 
 // No real page has more; the limit bounds the work on a page of noise.
 const MOST_FIELDS = 400;
-const LONGEST_TOOLTIP = 60;
 const LABEL_DISTANCE = 0.12;
 
 const isInside = (widget, {blank}) =>
@@ -24,7 +28,7 @@ const isInside = (widget, {blank}) =>
 
 const isJustUnder = (widget, box) =>
   widget.box.y > box.y &&
-  widget.box.y - bottom(box) < box.h &&
+  widget.box.y - bottom(box) < box.h * 2 &&
   overlapX(widget.box, box) > 0;
 
 const wantsAnswer = ({type, value, readOnly}) =>
@@ -48,14 +52,17 @@ const printedLabelOf = (widget, lines) => {
       above = line;
     }
   });
-  const text = (beside ?? above)?.text ?? '';
-  return text.includes('___') ? '' : tidyLabel(lastSentence(text));
+  // In a table of captioned cells, the text to the left belongs to another cell.
+  const isBesideClose =
+    beside && box.x - right(beside.box) < LABEL_DISTANCE / 6;
+  const text = ((isBesideClose ? beside : above) ?? beside)?.text ?? '';
+  return /___|[a-z)]{4}[.]$/i.test(text) ? '' : tidyLabel(lastSentence(text));
 };
 
 const widgetField = (widget, printed, lines) => {
   const {box} = widget;
-  const tooltip = labelFromName(widget.label ?? '') && tidyLabel(widget.label);
-  const isTooltipBrief = tooltip && widget.label.length <= LONGEST_TOOLTIP;
+  const tooltip = labelFromTooltip(widget.label ?? '');
+  const isTooltipBrief = !tooltip.endsWith('…');
   return {
     label:
       tidyLabel(printed?.label ?? '') ||
@@ -119,10 +126,7 @@ export const findFields = ({rows, widgets, isForOffice}) => {
         label,
         box: compact(box),
         blank: compact(blank),
-        isSignature:
-          /sign/i.test(label) &&
-          !/^date\b|\bsign\w* date$/i.test(label) &&
-          Boolean(readWording(label).says.sign),
+        isSignature: asksToSign(label),
       };
     });
 };

@@ -9,16 +9,20 @@ const HAS_WORD = /[a-z\u00c0-\u1fff]{2}/i;
 const LEAD_IN =
   /\b(?:following|follows|below|that|to|at|if|are|is|must|include[sd]?|including|either|you|will|can|may|should|of|and|or|with|notes?|important|instructions?|examples?|warning|notice|attention|reminder|documents?(?: required)?|checklist|enclosures?|declaration|certification)\W*$/i;
 const LABEL_ENDING_LIKE_ONE = /^(?:\S+ )?(?:to|at|of|notes)\W*$/i;
+const OFFERS_CHOICES =
+  /\b(?:following|tick|(?:check|select|circle|choose) (?:one|all|only|the|any))\b/i;
 const SENDS_TO = /\b(?:mail|send|return|submit|fax|email) to\W*$/i;
 
 const RIGHT_MARGIN = 0.92;
 const NARROWEST_BLANK = 0.03;
 const MOST_WORDS_IN_LABEL = 12;
+const CAPTION_INDENT = 0.2;
+const LONGEST_CAPTION = 70;
 const SHORT_BLANK = 7;
 
 const isLeadIn = label =>
   label.split(' ').length > MOST_WORDS_IN_LABEL ||
-  /\bfollowing\b/i.test(label) ||
+  OFFERS_CHOICES.test(label) ||
   SENDS_TO.test(label) ||
   (LEAD_IN.test(label) && !LABEL_ENDING_LIKE_ONE.test(label));
 
@@ -30,8 +34,13 @@ const lineBelow = (box, nextRow = []) =>
 
 /** "Signature" printed under its line. */
 const captionOf = (blank, nextRow) => {
-  const text = lineBelow(blank, nextRow)?.text ?? '';
-  return text.length < 60 && !/_{3}|\.{5}|:/.test(text) ? text : '';
+  const below = lineBelow(blank, nextRow);
+  const isCaption =
+    below &&
+    below.box.x - blank.x < CAPTION_INDENT &&
+    below.text.length < LONGEST_CAPTION &&
+    !/_{3}|\.{5}|:/.test(below.text);
+  return isCaption ? below.text : '';
 };
 
 const fieldOf = (label, labelStart, blank) => ({

@@ -62,6 +62,26 @@ const mentionsIn = (sentence, heading, page) => {
   );
 };
 
+/** An item with no verb is quoted with its heading, which then need not repeat alone. */
+const quoteLists = (readings, headings) => {
+  const kindsUnder = new Map();
+  return readings
+    .map(({sentence, found}) => {
+      const heading = headings.get(sentence);
+      if (!heading || sentence.says.send) {
+        return found;
+      }
+      const kinds = kindsUnder.get(heading) ?? new Set();
+      found.forEach(({kind}) => kindsUnder.set(heading, kinds.add(kind)));
+      return found.map(mention => underHeading(mention, quoteHeading(heading)));
+    })
+    .flatMap((found, index) =>
+      found.filter(
+        ({kind}) => !kindsUnder.get(readings[index].sentence)?.has(kind),
+      ),
+    );
+};
+
 /** What the items at the top of a page ask for, should a list run on to them. */
 const findRunOn = (sentences, page) => {
   const first = sentences.findIndex(({paragraph}) => paragraph.marker);
@@ -84,20 +104,19 @@ const findRunOn = (sentences, page) => {
 export const findMentions = sentences => {
   const page = describePage(sentences);
   const {headings, openList} = findHeadings(sentences);
-  const asking = new Set();
-  const mentions = sentences.flatMap(sentence => {
-    const heading = headings.get(sentence);
-    const found = mentionsIn(sentence, heading, page);
-    if (found.length > 0) {
-      asking.add(heading ?? sentence);
-    }
-    return heading && !sentence.says.send
-      ? found.map(mention => underHeading(mention, quoteHeading(heading)))
-      : found;
-  });
-  const runsOn = openList?.bottom > PAGE_FOOT && asking.has(openList.heading);
+  const readings = sentences
+    .map(sentence => ({
+      sentence,
+      found: mentionsIn(sentence, headings.get(sentence), page),
+    }))
+    .filter(({found}) => found.length > 0);
+  const runsOn =
+    openList?.bottom > PAGE_FOOT &&
+    readings.some(
+      ({sentence}) => (headings.get(sentence) ?? sentence) === openList.heading,
+    );
   return {
-    mentions,
+    mentions: quoteLists(readings, headings),
     openList: runsOn
       ? {quote: quoteHeading(openList.heading), marker: openList.marker ?? null}
       : null,

@@ -18,7 +18,8 @@ export const CUES = {
     'accompanied|supported by|with',
     `${FORM} .. along|together with`,
     `${FORM} with`,
-    'have|has attached|enclosed|included',
+    'have|has you? attached|enclosed|included',
+    '^ tape|clip',
     'i|we have provided|submitted',
     'attached|enclosed is|are|please|herewith|find',
   ],
@@ -39,7 +40,8 @@ export const CUES = {
   need: [
     'need|needed|required|require|mandatory|compulsory',
     'must have|be|show|list|contain',
-    'not|cannot ... without',
+    'no|not|cannot|denied|rejected|returned|delayed ... without',
+    'without ... not|cannot|denied|rejected|returned|delayed',
   ],
 
   /** An order with no paper as its object. */

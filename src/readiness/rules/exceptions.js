@@ -4,7 +4,10 @@ const SEND =
 const SHEET = 'sheet|page|paper|list|piece';
 const EXTRA =
   'additional|separate|extra|another|continuation|second|blank|more';
-const AGE = 'under 18';
+const FACTS =
+  'information|detail|name|number|description|answer|reason|service|care|treatment';
+const QUALIFIER =
+  'a|an|the|your|this|any|all|following|full|brief|detailed|complete|accurate|false|more|further|additional|requested|required|contact|personal|medical|insurance|bank|phone';
 
 export const EXCEPTIONS = {
   /** Hides every shorter phrase inside it. */
@@ -37,7 +40,8 @@ export const EXCEPTIONS = {
     'change|update .. id|identity document',
     'photo|photograph release|consent|permission|policy',
     // Verbs that order no paper.
-    'provide|include|submit|supply|furnish|send .. information|detail|name|number|description|explanation|answer|reason|service|care|treatment',
+    `provide|include|submit|supply|furnish|send us|with? with? ${QUALIFIER}? ${QUALIFIER}? ${QUALIFIER}? ${FACTS}`,
+    `provide|include|submit a|an ${QUALIFIER}? explanation`,
     'may|which|that|this|these|could|fee|cost|expense|example include',
     'see|refer|per|read|in|on to? the? attached|enclosed',
     'required field|information',
@@ -64,7 +68,7 @@ export const EXCEPTIONS = {
     'cannot|cant accept',
     'no .. is|are? required|needed|necessary',
     'no fee|payment|receipt|charge|document',
-    '^ please? keep|retain|save',
+    '^ keep|retain|save',
     'should|must|to|please also|always? keep|retain',
     'unacceptable',
     'not sufficient|acceptable',
@@ -79,7 +83,12 @@ export const EXCEPTIONS = {
   /** Ends the reach of a refusal. */
   turn: ['but|instead|however|please|only|just'],
   /** Turns a refusal into a demand. */
-  without: ['without|unless'],
+  without: [
+    'without|unless',
+    `if .. not|dont ${SEND}`,
+    'that|which do|does not',
+    'if .. not attached|enclosed|included|provided|submitted',
+  ],
 
   spareSheet: [
     `${EXTRA} .. ${SHEET}`,
@@ -142,7 +151,7 @@ export const EXCEPTIONS = {
   ],
   'not:guardian_signature': [
     'pet parent',
-    `children|dependent|dependant|beneficiary|occupant|sibling|people|nominee|household|number ... ${AGE}`,
+    'children|dependent|dependant|beneficiary|occupant|sibling|people|nominee|household|number ... under 18',
   ],
 
   /** Heads a part that the issuer fills in. */

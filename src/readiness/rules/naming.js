@@ -12,10 +12,11 @@ export const TITLE_WORDS = {
   notTitle: [
     'use only',
     'office|official use',
-    '^ form . . ^',
+
     'omb|po|tel|fax|phone|please|you',
     '^ page|section|part|step|note|instruction|important|warning|if|this|use|i|we|mail|return|send|complete|date|name',
     '^ form approved|no|number',
+    '^ street|mailing|home address',
     '^ application|registration|claim|permit no|number|date|id|fee',
   ],
 };
@@ -37,7 +38,7 @@ export const CATEGORY_WORDS = {
     'field trip',
   ],
   Medical: [
-    'patient|physician|medication|allergy|medical|clinic|diagnosis|immunization|immunisation',
+    'patient|physician|medication|allergy|medical|clinic|doctor|symptom|diagnosis|immunization|immunisation',
   ],
   Family: [
     'birth|marriage|death certificate|record',

@@ -3,6 +3,7 @@ import {PHRASE_BOOK} from '../rules';
 import {markerOf} from './marks';
 
 const LINES_LOOKED_BACK = 24;
+const NEARLY_FULL = 0.92;
 const UNFINISHED =
   /(?:[,/&(-]|\b(?:a|an|the|of|to|for|with|by|in|on|and|or|your|my|is|are|be|must|not|that|this|if|under|please))$/i;
 const CARRIES_ON = /^(?:and|or|of|with|is|are|be|must|that|which)\b/i;
@@ -37,7 +38,8 @@ const wrapsOnto = (above, {box}, text) => {
   }
   const firstWord = (text.indexOf(' ') + 1 || text.length + 1) / text.length;
   const hadNoRoom =
-    line.box.w + firstWord * box.w > Math.max(paragraph.widest, box.w);
+    line.box.w + firstWord * box.w >
+    Math.max(paragraph.widest, box.w) * NEARLY_FULL;
   const isProse = above.text.length > 45;
   return (
     hadNoRoom &&

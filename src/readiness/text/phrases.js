@@ -6,6 +6,8 @@ import {createWordReader, stemOf} from './words';
  *   id|passport   either word         your?   a word that may be left out
  *   . .. ...      a gap of up to 1, 3 or 8 words
  *   ^             the sentence starts here (first) or ends here (last)
+ *
+ * The first word can be neither left out nor a gap.
  */
 const GAPS = new Map([
   ['.', 1],
@@ -60,6 +62,9 @@ const compile = tables => {
         .split(' ')
         .slice(opens ? 1 : 0)
         .map(sharedSlot);
+      if (slots[0].isOptional || slots[0].gap) {
+        throw new Error(`A phrase must start with a word: ${phrase}`);
+      }
       const entry = {role, kind, slots, opens};
       slots[0].stems.forEach(stem => {
         if (!byFirstWord.has(stem)) {

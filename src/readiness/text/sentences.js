@@ -8,11 +8,12 @@ const LONGEST_CAPTION = 10;
 
 const BREAK = new RegExp(`(${BLANK})|(${BULLET})|[.?!]["”’)]?(?= |$)`, 'gi');
 const ABBREVIATION =
-  /(?:^|[\s(./])(?:[a-z]|no|nos|dr|mr|mrs|ms|st|rs|viz|incl|govt|inc|ltd|dept|approx|ex|eg|ie|cert|reg)$/i;
+  /(?:^|[\s(./])(?:[a-z]|no|nos|dr|mr|mrs|ms|st|rs|viz|incl|govt|inc|ltd|dept|approx|ex|eg|ie|cert|reg|tel|ph|mob|apt|acct|exp|amt|soc|sec|lic|sl|sr|ref)$/i;
 const GOES_ON_AFTER_BLANK =
   /^\s?(?:[,)]|(?:is|are|for|and|to|as|in|has|have|hereby|payable|made|being|must|will|enclosed|permission)\b)/i;
 
-const cut = text => {
+/** Where a text's sentences start and end. Bullets and blanks part them too. */
+export const splitSentences = text => {
   const pieces = [];
   let start = 0;
   let isItem = true;
@@ -55,7 +56,7 @@ const cut = text => {
  * opens the paragraph or follows a bullet, `hasBlank` one that labels a blank.
  */
 export const toSentences = paragraph =>
-  cut(paragraph.text)
+  splitSentences(paragraph.text)
     .map(({start, end, isItem, hasBlank}) => {
       const padded = paragraph.text.slice(start, end).trimEnd();
       const sentence = readWording(padded.trimStart());

@@ -8,7 +8,7 @@ export const tidyCase = text =>
   /[a-z]{2}/.test(text)
     ? text
     : text.replace(
-        /[A-Z\u00c0-\u00de][A-Z\u00c0-\u00de'’]*(?![\w]|-\d)/g,
+        /[A-Z\u00c0-\u00de][A-Z\u00c0-\u00de'’]*(?!\w|-\d|\.\w)/g,
         (word, offset) => {
           const lower = word.toLowerCase();
           const isPartLetter =

@@ -9,6 +9,7 @@ const hides = (other, hit) =>
   (other.role === 'otherMeaning' ||
     (other.kind !== undefined &&
       hit.kind !== undefined &&
+      hit.role !== 'named' &&
       !covers(hit, other)));
 
 /** The rule phrases in a text, less those that mean something else there. */
