@@ -3,7 +3,7 @@ import {unzipSync, zipSync} from 'fflate';
 /** Zip files over any device's `files`, so that Jest can use it too. */
 export const createArchive = files => {
   const treeOf = async path => {
-    const names = await files.list(path);
+    const names = await files.list(path).catch(() => []);
     if (!names.length) {
       return files.read(path).catch(() => ({}));
     }

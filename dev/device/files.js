@@ -28,11 +28,14 @@ const blob = path =>
     (await folder.getFileHandle(name)).getFile(),
   );
 
-const write = (path, content) =>
+const write = (path, content, keepExistingData = false) =>
   inFolder(path, async (folder, name) => {
     needRoom();
     const file = await folder.getFileHandle(name, {create: true});
-    const stream = await file.createWritable();
+    const stream = await file.createWritable({keepExistingData});
+    if (keepExistingData) {
+      await stream.seek((await file.getFile()).size);
+    }
     await stream.write(content);
     await stream.close();
   });
@@ -50,6 +53,7 @@ export const files = {
   cacheDir: '/cache',
   blob,
   write,
+  append: (path, bytes) => write(path, bytes, true),
   copy,
   remove,
   move: (from, to) => copy(from, to).then(() => remove(from)),

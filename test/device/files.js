@@ -1,3 +1,4 @@
+import {Buffer} from 'node:buffer';
 import fs from 'node:fs';
 import {posix} from 'node:path';
 
@@ -50,6 +51,8 @@ export const createFiles = () => {
     read: async (path, {position = 0, length = Infinity} = {}) =>
       bytesOf(path).slice(position, position + length),
     write: async (path, bytes) => put(path, bytes),
+    append: async (path, bytes) =>
+      put(path, Buffer.concat([bytesOf(path), bytes])),
     copy: async (from, to) => copy(from, to),
     move: async (from, to) => {
       copy(from, to);

@@ -1,4 +1,5 @@
 // A released migration never changes: add the next number instead.
+import {plainLetters, plainTyping} from '../spellings';
 
 const tables = [
   `CREATE TABLE Category (
@@ -187,19 +188,34 @@ const tallies = [
     BEGIN ${tally('old', -1)} ${tally('new', 1)} END`,
 ];
 
-const unindex = 'DELETE FROM SearchIndex WHERE rowid = old.serial;';
+const unindex = `
+  DELETE FROM HeadingIndex WHERE rowid = old.serial;
+  DELETE FROM SearchIndex WHERE rowid = old.serial;`;
+const heading = column => plainLetters(plainTyping(`new.${column}`));
+const body = plainLetters(
+  `concat_ws(char(10), ${plainTyping(
+    'concat_ws(char(10), new.title, new.issuer, new.category, new.notes)',
+  )}, group_concat(ocrText, char(10) ORDER BY "index"))`,
+);
 const index = `
-  INSERT INTO SearchIndex (rowid, formId, title, issuer, body)
-  SELECT new.serial, new.id, new.title, coalesce(new.issuer, ''), concat_ws(char(10),
-    nullif(new.notes, ''), group_concat(ocrText, char(10) ORDER BY "index"), new.category)
-  FROM Page WHERE formId = new.id;`;
+  INSERT INTO HeadingIndex (rowid, title, issuer)
+  VALUES (new.serial, ${heading('title')}, ${heading('issuer')});
+  INSERT INTO SearchIndex (rowid, formId, body)
+  SELECT new.serial, new.id, ${body} FROM Page WHERE formId = new.id;`;
 
+const fullText = (table, columns) => [
+  `CREATE VIRTUAL TABLE ${table} USING fts5 (${columns},
+    tokenize = 'unicode61 remove_diacritics 2', prefix = '1 2')`,
+  `INSERT INTO ${table} (${table}, rank) VALUES ('secure-delete', 1)`,
+];
+
+// Titles and issuers have a small index of their own, so that ranking by them
+// need not walk through every page that has the word.
 // Page text enters the index when `ocrState` settles. Indexing after each page
 // would write a long form two hundred times over.
 const search = [
-  `CREATE VIRTUAL TABLE SearchIndex USING fts5 (formId UNINDEXED, title, issuer, body,
-    tokenize = 'unicode61 remove_diacritics 2', prefix = '1 2')`,
-  "INSERT INTO SearchIndex (SearchIndex, rank) VALUES ('secure-delete', 1)",
+  ...fullText('HeadingIndex', 'title, issuer'),
+  ...fullText('SearchIndex', 'formId UNINDEXED, body'),
   `CREATE TRIGGER SearchInsert AFTER INSERT ON Form BEGIN ${index} END`,
   `CREATE TRIGGER SearchDelete AFTER DELETE ON Form BEGIN ${unindex} END`,
   `CREATE TRIGGER SearchUpdate AFTER UPDATE ON Form

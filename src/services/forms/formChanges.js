@@ -11,8 +11,10 @@ import {now} from 'utils/time';
 export const createFormChanges = ({db, storage, checker, events}) => {
   const lock = new Mutex();
 
+  const exclusively = work => lock.runExclusive(work);
+
   const withForm = (formId, work) =>
-    lock.runExclusive(async () => {
+    exclusively(async () => {
       const form = await db.forms.getOrRefuse(formId);
       try {
         return await work(form);
@@ -55,6 +57,8 @@ export const createFormChanges = ({db, storage, checker, events}) => {
     });
 
   return {
+    /** Runs `work()` while no form changes, and announces nothing. */
+    exclusively,
     /** Runs `work(form)` while nothing else changes a form. */
     withForm,
     /** Runs the check alone. */
