@@ -18,6 +18,8 @@ const ASKS_FOR_READER = /adobe|acrobat|please wait/i;
 
 // PDF.js only reads here: it draws nothing, fetches nothing and decodes no image.
 export const PDFJS_OPTIONS = {
+  // Opening reads a chunk for each page, and in a scan the rest of it is pixels.
+  rangeChunkSize: 8192,
   disableAutoFetch: true,
   disableStream: true,
   disableFontFace: true,
@@ -79,7 +81,7 @@ export const openDocument = async (files, path) => {
 
   const range = new PDFDataRangeTransport(size, null);
   range.requestDataRange = (start, end) => {
-    bytesHeld += end - start;
+    bytesHeld += pdf ? end - start : 0;
     files
       .read(path, {position: start, length: end - start})
       .then(bytes => {
@@ -113,7 +115,7 @@ export const openDocument = async (files, path) => {
     pageCount: pdf.numPages,
     close,
 
-    /** PDF.js keeps every range that it has read until the document closes. */
+    /** What was read for pages. PDF.js keeps it all until the document closes. */
     bytesHeld: () => bytesHeld,
 
     /** Whether the pages only stand in for an XFA form that Adobe Reader draws. */

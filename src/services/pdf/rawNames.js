@@ -20,5 +20,8 @@ const finderOf = (initial, pattern) => bytes => {
 /** The catalog's flag for a form that only an XFA viewer can draw. */
 export const asksForRendering = finderOf('N', /^NeedsRendering\s+true/);
 
-/** An image's dictionary is never compressed or encrypted. */
-export const declaresImage = finderOf('I', /^Image\b/);
+// An image's dictionary is never compressed or encrypted. The end of a range may
+// cut one of these names in two, but not both.
+const IMAGE_NAMES = [finderOf('I', /^Image\b/), finderOf('H', /^Height\b/)];
+
+export const declaresImage = bytes => IMAGE_NAMES.some(isIn => isIn(bytes));
