@@ -10,7 +10,7 @@ const CLOSE_UP = 2.5;
  * Content to look at, laid out at `size`: pinch, drag, double tap and zoom
  * buttons. `subject` and `focus` are those of `useZoom`.
  */
-const Zoomable = ({size, subject, focus, controls, children}) => {
+const Zoomable = ({size, subject, focus, overlay, controls, children}) => {
   const zoom = useZoom(size, {subject, focus});
   const {stage, current, zoomBy} = zoom;
 
@@ -28,6 +28,7 @@ const Zoomable = ({size, subject, focus, controls, children}) => {
     <ZoomStage
       zoom={zoom}
       gestures={[doubleTap]}
+      overlay={overlay}
       controls={
         <>
           {controls}

@@ -73,21 +73,39 @@ const shiftToShow = (offset, start, length, room) => {
 
 /**
  * Brings `boxes` (in 0-1 of the content) into view; where they do not all fit,
- * later ones win. With a `scale`, it zooms in that far and centres them too.
+ * later ones win. With a `scale` it zooms in that far, and a box that has to
+ * move comes to the middle. `uncut` zooms only while each box fits the width.
  */
-export const showing = (stage, from, {boxes, scale: wanted}) => {
+export const showing = (stage, from, {boxes, scale: wanted, uncut}) => {
   'worklet';
   const {content, viewport} = stage;
-  const room = {width: viewport.width, height: viewport.height - FOOT};
-  const factor = Math.max(1, (wanted ?? 0) / from.scale);
-  const view = zoomedAt(stage, from, factor, {x: 0, y: 0});
+  const room = viewport.height - FOOT;
+  const widest = boxes.reduce((most, box) => Math.max(most, box.w), 0);
+  const limit = uncut
+    ? (viewport.width - 2 * BREATHING_ROOM) / (widest * content.width)
+    : Infinity;
+  const factor = Math.max(1, Math.min(wanted ?? 0, limit) / from.scale);
+  const view = zoomedAt(stage, from, factor, {
+    x: from.x + boxes[0].x * content.width * from.scale,
+    y: 0,
+  });
   const width = content.width * view.scale;
   const height = content.height * view.scale;
   let {x, y} = view;
   for (const box of boxes) {
-    x = shiftToShow(x, box.x * width, box.w * width, room.width);
-    y = wanted ? room.height / 2 - (box.y + box.h / 2) * height : y;
-    y = shiftToShow(y, box.y * height, box.h * height, room.height);
+    x = shiftToShow(x, box.x * width, box.w * width, viewport.width);
+    const show = top => shiftToShow(top, box.y * height, box.h * height, room);
+    const centres = wanted && (factor > 1.01 || show(y) !== y);
+    y = show(centres ? room / 2 - (box.y + box.h / 2) * height : y);
   }
   return withinLimits(stage, {x, y, scale: view.scale});
+};
+
+/** A point of the viewport, in 0-1 of the content. */
+export const contentPoint = ({content}, view, {x, y}) => {
+  'worklet';
+  return {
+    x: (x - view.x) / (content.width * view.scale),
+    y: (y - view.y) / (content.height * view.scale),
+  };
 };

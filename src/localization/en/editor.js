@@ -16,6 +16,7 @@ export default {
     ink: 'Draw with one finger, move with two',
     highlight: 'Drag over words, move with two fingers',
     signature: 'Tap where you want to sign',
+    tick: 'Tap to add another tick',
   },
   field: (number, total, label) =>
     `Field ${number} of ${total}${label ? `: ${label}` : ''}`,
@@ -34,7 +35,13 @@ export default {
   sign: 'Sign',
   change: 'Change',
   delete: 'Delete',
-  placedSignature: 'Placed signature',
+  deselect: 'Deselect',
+  drawings: {
+    text: 'Tick',
+    ink: 'Pen mark',
+    highlight: 'Highlight',
+    signature: 'Your signature',
+  },
   goToPage: 'Go to a page',
   discardTitle: 'Leave without saving?',
   discardMessage: 'The changes that you just made won’t be kept.',

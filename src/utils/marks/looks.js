@@ -22,7 +22,10 @@ export const isFreehand = ({type}) => type === 'ink' || type === 'highlight';
 
 export const inkOn = ({dark}) => (dark ? '#CFE3FF' : '#14308C');
 
-export const opacityOf = ({type}) => (type === 'highlight' ? 0.35 : 1);
+export const MARKER = {color: '#FFD21F', opacity: 0.35};
+
+export const opacityOf = ({type}) =>
+  type === 'highlight' ? MARKER.opacity : 1;
 
 /**
  * What to draw for a mark, in the page's units: its frame, and in it either

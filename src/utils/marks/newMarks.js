@@ -2,7 +2,7 @@
 import {v4 as uuid} from 'uuid';
 import {clamp} from '../boxes';
 import {reshape, reverseTurn, toShares, withLongEdge} from './frames';
-import {inkOn, POINT} from './looks';
+import {inkOn, MARKER, POINT} from './looks';
 import {boxStrokes, scaleStrokes} from './strokes';
 import {
   setAtPoint,
@@ -53,7 +53,7 @@ export const valueMarks = (page, widgets) =>
 /** What the 'ink' or 'highlight' tool draws with. */
 export const penFor = (page, type) =>
   type === 'highlight'
-    ? {type, size: 13 * POINT, color: '#FFD21F'}
+    ? {type, size: 13 * POINT, color: MARKER.color}
     : {type, size: 1.4 * POINT, color: inkOn(page)};
 
 export const freehand = (page, type, points) => {
