@@ -168,6 +168,23 @@ describe('on ios', () => {
     expect(again).toMatchObject([{name: 'b.pdf', key: second.key}]);
   });
 
+  test.each([
+    [
+      'stopped the app twice is refused',
+      () => new Promise(() => {}),
+      'refused',
+    ],
+    ['found no room twice is still taken', async () => {}, 'A0'],
+  ])('a file that %s', async (_name, ending, content) => {
+    const tryOnce = ([file]) => contentOf(file, phone).then(ending);
+    leave('A', ['a.png', 'b.png']);
+    await subscribe(tryOnce);
+    await subscribe(tryOnce);
+    await subscribe();
+
+    expect(shares).toEqual([[`a.png: ${content}`, 'b.png: A1']]);
+  });
+
   test('a damaged share holds up no other', async () => {
     put(`${folderOf('A')}/names.json`, '[');
     age('A', 5);

@@ -4,6 +4,7 @@ import RNFS from 'react-native-fs';
 import {entriesOf, files} from '../files';
 import {APP_GROUP} from '../identity';
 import {fromCopy} from '../incomingFile';
+import {withCrashGuard} from './crashGuard';
 
 // ios/ShareExtension makes a folder for each share, with files named 0, 1, 2…
 // It writes their real names last, so a folder without them is not finished.
@@ -60,14 +61,15 @@ const collectOpened = async onShare => {
  * is only a reason to look there, so no sender can point us at another file.
  */
 export const watchInboxFolders = onShare => {
+  const deliver = withCrashGuard(onShare);
   const turns = new Mutex();
   // A share that fails waits for the next look, and holds up no other.
   const attempt = work => turns.runExclusive(work).catch(() => {});
 
   const collect = async () => {
-    attempt(() => collectOpened(onShare));
+    attempt(() => collectOpened(deliver));
     for (const folder of await sharesFromExtension()) {
-      attempt(() => collectShare(folder, onShare));
+      attempt(() => collectShare(folder, deliver));
     }
   };
 

@@ -1,6 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import {useLayoutEffect, useMemo, useRef} from 'react';
 import {Platform} from 'react-native';
+import {colors} from 'theme';
 
 const DatePicker = ({value, label, onPick, onDismiss}) => {
   const latest = useRef();
@@ -22,6 +23,7 @@ const DatePicker = ({value, label, onPick, onDismiss}) => {
       mode="date"
       display={Platform.OS === 'ios' ? 'inline' : 'default'}
       value={value}
+      accentColor={colors.accent}
       accessibilityLabel={label}
       {...handlers}
     />
