@@ -54,7 +54,7 @@ const addMissingValues = async ({pdfs}, path, copies) => {
 
 const embedFont = async ({files}, pdf) => {
   pdf.registerFontkit((await import('@pdf-lib/fontkit')).default);
-  return pdf.embedFont(await files.readFont(fonts.onForms));
+  return pdf.embedFont(await files.readFont(fonts.onForms), {subset: true});
 };
 
 /** One PDF of `pages`, which are Page rows with their `marks`: {bytes, unprintable}. */
