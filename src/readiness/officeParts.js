@@ -2,6 +2,7 @@ import {bottom, right} from './geometry';
 import {boxesOf} from './text/sentences';
 
 const LONGEST_HEADING = 14;
+const MOST_PARTS = 12;
 const LOWER_PAGE = 0.5;
 const DEPTH_HIGHER_UP = 0.14;
 const SIDE_MARGIN = 0.07;
@@ -10,6 +11,9 @@ const isHeading = ({says, words, hits}) =>
   says.office &&
   (words.length <= LONGEST_HEADING ||
     hits.some(hit => hit.role === 'office' && hit.from <= 1));
+
+const asksForPapers = says =>
+  (says.listTitle || says.leadIn) && (says.send || says.need);
 
 // Ruled lines are not in the text, so the part's extent is judged from its heading.
 const partUnder = (heading, sentences) => {
@@ -21,7 +25,9 @@ const partUnder = (heading, sentences) => {
     ({paragraph}) => paragraph.box.y > bottom(box),
   );
   const resumes = below.find(
-    ({says, paragraph}) => says.applicantPart && right(paragraph.box) > left,
+    ({says, paragraph}) =>
+      (says.applicantPart || asksForPapers(says)) &&
+      right(paragraph.box) > left,
   );
   const runsToFoot =
     isLow ||
@@ -32,8 +38,6 @@ const partUnder = (heading, sentences) => {
   const floor = Math.min(reach, resumes?.paragraph.box.y ?? 1);
   return {x: left, y: box.y, w: end - left, h: floor - box.y};
 };
-
-const MOST_PARTS = 12;
 
 /** Makes a test for whether a box starts in a part marked "for office use". */
 export const findOfficeParts = sentences => {

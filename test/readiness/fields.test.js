@@ -18,6 +18,7 @@ describe('printed fields', () => {
   test.each([
     ['Name:', ['Name']],
     ['3. DATE OF VISIT: ________', ['Date of Visit']],
+    ['Name _ _ _ _ _ _', ['Name']],
     ['Name ____', ['Name']],
     ['City ________ State ____ Zip:', ['City', 'State', 'Zip']],
     ['Born: __/__/____', ['Born']],

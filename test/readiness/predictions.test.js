@@ -75,6 +75,10 @@ describe('lists', () => {
     ['numbers', 'Submit the following.\n1. Passport\n2. Gas bill'],
     ['markers set apart', 'Please send:\n(a)    Passport\n(b)    Gas bill'],
     ['misread bullets', 'Please send:\ne Passport\n« Gas bill'],
+    [
+      'a refusal in brackets',
+      'Documents required (faxes not accepted):\n• Passport\n• Gas bill',
+    ],
     ['no markers', 'Documents required\n\nPassport\n\nGas bill'],
     ['tick boxes in a row', 'Checklist\n☐ Passport ☐ Gas bill'],
     ['blanks to tick', 'What to bring\n____ Passport\n____ Gas bill'],
@@ -84,6 +88,12 @@ describe('lists', () => {
       proof_of_address: 'likely',
       supporting_attachment: 'likely',
     });
+  });
+
+  test('lists side by side keep their own headings', () => {
+    expect(
+      predicted('Please send:      Do not send:\n• Passport        • Receipts'),
+    ).toEqual({id_copy: 'likely', supporting_attachment: 'likely'});
   });
 
   test('a condition in the heading holds for the items', () => {

@@ -39,8 +39,8 @@ table('identity papers', [
   ['Enclose a photo I.D. with the form.', 'id papers'],
   ['Provide your permanent resident card.', 'id papers'],
   ['Send one document that can prove your identity.', 'id papers'],
-  ['You will be asked to prove your identity at the counter.', ''],
-  ['You must prove your identity.', 'id'],
+  ['You will be asked to prove your identity at the counter.', 'id'],
+
   ['Attach a certified copy of your ID.', 'id papers'],
 ]);
 
@@ -130,6 +130,8 @@ table('other signers and signed papers', [
 
 table('other papers', [
   ['Affix a recent photograph here', 'papers'],
+  ['Affix passport here', 'papers'],
+  ['Each child must submit a medical form.', 'papers'],
   ['Two passport size photos', 'papers'],
   ['Please send your birth certificate.', 'papers'],
   ['Proof of income is required.', 'papers'],
@@ -181,7 +183,8 @@ table('other meanings', [
 table('spare sheets, later stages and small print', [
   ['Attach additional pages if necessary.', ''],
   ['If you need more room, attach a sheet.', ''],
-  ['We may ask you to provide proof of identity.', ''],
+  ['We may ask you to provide proof of identity.', 'id'],
+  ['We may ask you to send more documents.', ''],
   ['Receipts must be provided on request.', ''],
   ['I authorize my doctor to send my medical records.', ''],
   ['It is an offence to knowingly submit false documents.', ''],
@@ -189,6 +192,7 @@ table('spare sheets, later stages and small print', [
 ]);
 
 table('slips of OCR', [
+  ['Yes, | agree to my son taking part.', 'guardian'],
   ['Attach your photo lD.', 'id papers'],
   ['Aitach the recelpt.', 'receipt papers'],
   ['Send proof of payrnent.', 'payment papers'],
@@ -197,6 +201,10 @@ table('slips of OCR', [
 ]);
 
 table('office parts', [
+  [
+    'Office use only\nFee paid: ________\n\nDocuments required\n• Passport',
+    'id papers',
+  ],
   [
     'FOR OFFICE USE ONLY\nProof of address seen\nManager signature: ________',
     '',

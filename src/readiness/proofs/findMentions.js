@@ -1,3 +1,4 @@
+import {bottom} from '../geometry';
 import {BLANK} from '../text/marks';
 import {boxesOf, toSentences} from '../text/sentences';
 import {readWording} from '../text/wording';
@@ -7,6 +8,8 @@ import {findHeadings} from './lists';
 const WORDS_ON_A_DENSE_PAGE = 80;
 const SENTENCES_ON_A_DENSE_PAGE = 8;
 const LONGEST_QUOTED_HEADING = 140;
+// Far more than a real page holds; it keeps a page of noise small to store.
+const MOST_QUOTED = 200;
 const PAGE_FOOT = 0.75;
 const PAGE_HEAD = 0.2;
 const SENTENCES_IN_A_HEADER = 4;
@@ -111,12 +114,13 @@ export const findMentions = sentences => {
     }))
     .filter(({found}) => found.length > 0);
   const runsOn =
-    openList?.bottom > PAGE_FOOT &&
+    openList &&
+    bottom(openList.box) > PAGE_FOOT &&
     readings.some(
       ({sentence}) => (headings.get(sentence) ?? sentence) === openList.heading,
     );
   return {
-    mentions: quoteLists(readings, headings),
+    mentions: quoteLists(readings.slice(0, MOST_QUOTED), headings),
     openList: runsOn
       ? {quote: quoteHeading(openList.heading), marker: openList.marker ?? null}
       : null,

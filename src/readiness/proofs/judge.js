@@ -84,13 +84,11 @@ export const judge = (sentence, heading, page) => {
       !page.says[`sometimes:${hit.kind}`];
     const likelihood = likelihoodOf(says, isListed || isLineToSign);
     const rank = rankOf({hit, likelihood, asked, says, length: words.length});
-    (isPaper(hit) && isAsked ? [hit.kind, SUPPORTING] : [hit.kind]).forEach(
-      kind => {
-        if (rank > (best.get(kind)?.rank ?? 0)) {
-          best.set(kind, {kind, likelihood, rank, from, to});
-        }
-      },
-    );
+    const isAttached = isPaper(hit) && isAsked && !says.later;
+    const kinds = isAttached ? [hit.kind, SUPPORTING] : [hit.kind];
+    kinds
+      .filter(kind => rank > (best.get(kind)?.rank ?? 0))
+      .forEach(kind => best.set(kind, {kind, likelihood, rank, from, to}));
   });
   return [...best.values()];
 };

@@ -1,6 +1,7 @@
-import {bottom} from '../geometry';
+import {around, bottom, overlapX} from '../geometry';
 
 const WIDEST_GAP = 0.06;
+const MOST_COLUMNS = 4;
 const INDENT = 0.012;
 const LONGEST_TITLE = 12;
 const LONGEST_BARE_ITEM = 24;
@@ -16,8 +17,7 @@ const opensList = sentence => {
   if (says.listTitle && words.length <= LONGEST_TITLE && !text.endsWith('.')) {
     return true;
   }
-  const pointsOn =
-    says.leadIn || (/[:;]\s?-?$/.test(text.slice(-3)) && !hasBlank);
+  const pointsOn = says.leadIn || (/:\s?-?$/.test(text.slice(-3)) && !hasBlank);
   const asks =
     says.send ||
     says.sent ||
@@ -51,32 +51,55 @@ const advance = (list, sentence) => {
   const isNextPart = marker
     ? marker === head.marker && box.x <= head.box.x + INDENT
     : sentence.says.applicantPart;
-  if (isNextPart || doubt > DOUBT.most || box.y - list.bottom > WIDEST_GAP) {
+  if (isNextPart || doubt > DOUBT.most) {
     return null;
   }
   return {
     heading: list.heading,
     marker: list.marker ?? marker,
-    bottom: Math.max(list.bottom, bottom(box)),
+    box: isAtItem
+      ? around(list.box, box)
+      : {...list.box, h: bottom(box) - list.box.y},
     itemsAt: marker ? Math.min(list.itemsAt, box.x) : list.itemsAt,
     isAtItem,
     doubt,
   };
 };
 
+/** Lists may stand side by side, so a paragraph goes to the one in its column. */
+const listFor = (lists, {box, marker}) => {
+  const nearest = lists.reduce(
+    (best, list) =>
+      !best || overlapX(list.box, box) >= overlapX(best.box, box) ? list : best,
+    null,
+  );
+  // The first item may lie to the left of a centred heading, and marked ones may fill a grid.
+  const isInColumn =
+    nearest && (overlapX(nearest.box, box) > 0 || marker || !nearest.marker);
+  return isInColumn ? nearest : null;
+};
+
 /**
- * Maps each list item to the sentence that heads its list. `openList` is the
- * list that has not ended by the last sentence, if any.
+ * Maps each list item to the sentence that heads its list. `openList` is a
+ * list that has not ended by the last sentence, if there is one.
  */
 export const findHeadings = sentences => {
   const headings = new Map();
+  let lists = [];
   let list = null;
   let paragraph = null;
   sentences.forEach(sentence => {
-    if (list && sentence.paragraph !== paragraph) {
-      list = advance(list, sentence);
+    if (sentence.paragraph !== paragraph) {
+      paragraph = sentence.paragraph;
+      lists = lists.filter(
+        ({box}) => paragraph.box.y - bottom(box) <= WIDEST_GAP,
+      );
+      const before = listFor(lists, paragraph);
+      list = before && advance(before, sentence);
+      lists = lists
+        .map(other => (other === before ? list : other))
+        .filter(Boolean);
     }
-    paragraph = sentence.paragraph;
     const isInline = list?.heading.paragraph === paragraph;
     if (isInline || (list?.isAtItem && sentence.isItem)) {
       headings.set(sentence, list.heading);
@@ -84,13 +107,18 @@ export const findHeadings = sentences => {
     // An item may head items of its own; its later siblings still need the outer heading.
     const isNested = headings.has(sentence) && paragraph.marker;
     if (!isNested && opensList(sentence)) {
+      headings.delete(sentence);
       list = {
         heading: sentence,
-        bottom: bottom(paragraph.box),
+        box: paragraph.box,
         itemsAt: Infinity,
         doubt: 0,
       };
+      lists = [
+        ...lists.filter(({box}) => overlapX(box, paragraph.box) < 0),
+        list,
+      ].slice(-MOST_COLUMNS);
     }
   });
-  return {headings, openList: list};
+  return {headings, openList: lists.pop()};
 };

@@ -28,35 +28,39 @@ const inOneClause = (sentence, first, second) => {
   );
 };
 
-const isRefused = ({hit, sentence, heading}) => {
+const isRefused = ({hit, sentence}) => {
   const {hits, says} = sentence;
+  const comesAfter = role =>
+    hits.some(cue => cue.role === role && cue.from <= hit.from);
+  const refusesNext = cue =>
+    cue.role === 'refuseNext' &&
+    cue.from <= hit.from &&
+    inOneClause(sentence, cue, hit);
+  const refusesPrevious = cue =>
+    cue.role === 'refusePrevious' &&
+    cue.from >= hit.to &&
+    inOneClause(sentence, hit, cue);
   // "Not accepted without a receipt" asks for the receipt.
-  const isDemanded = hits.some(
-    cue => cue.role === 'without' && cue.from <= hit.from,
+  return (
+    (says.refuseNext && !comesAfter('without') && hits.some(refusesNext)) ||
+    (says.refusePrevious &&
+      !says.without &&
+      !comesAfter('send') &&
+      hits.some(refusesPrevious))
   );
-  const isOrdered = refusal =>
-    hits.some(
-      cue =>
-        cue.role === 'send' && cue.from <= hit.from && cue.from < refusal.from,
-    );
-  const refuses = cue =>
-    cue.role === 'refuseNext'
-      ? cue.from <= hit.from && inOneClause(sentence, cue, hit)
-      : cue.role === 'refusePrevious' &&
-        cue.from >= hit.to &&
-        !says.without &&
-        !isOrdered(cue) &&
-        inOneClause(sentence, hit, cue);
-  const isInRefusedList =
-    heading &&
-    (heading.says.refuseNext || heading.says.refusePrevious) &&
-    !heading.says.without &&
-    !says.send &&
-    !heading.hits.some(
-      cue => cue.role === 'send' && !isRefused({hit: cue, sentence: heading}),
-    );
-  return isInRefusedList || (!isDemanded && hits.some(refuses));
 };
+
+/** "Do not send:" refuses its list. "Bring these (copies not accepted):" does not. */
+const isInRefusedList = ({sentence, heading}) =>
+  heading &&
+  !sentence.says.send &&
+  !heading.says.without &&
+  !heading.text.slice(-3).includes(')') &&
+  heading.hits.some(
+    ({role, to}) =>
+      role.startsWith('refuse') &&
+      heading.words.length - to <= REFUSAL_REACH / 2,
+  );
 
 /** "Passport or NRIC number" asks for a number, not for either paper. */
 const asksForDetail = ({hit, sentence}) => {
@@ -90,8 +94,12 @@ const isSpareSheet = ({hit, sentence}) =>
 
 const isBoilerplate = ({sentence: {says}}) => says.boilerplate && !says.firm;
 
+/** A proof that is named outright is still worth having at hand. */
 const isForLater = ({hit, sentence: {says}, heading}) =>
-  (says.later || heading?.says.later) && !says.firm && hit.role !== 'act';
+  (says.later || heading?.says.later) &&
+  !says.firm &&
+  hit.role !== 'act' &&
+  (hit.role !== 'named' || hit.kind === 'supporting_attachment');
 
 /** Money to be sent, as against a paper that proves a payment. */
 export const isFee = ({kind, role}) =>
@@ -122,6 +130,7 @@ const isInPassing = ({hit, sentence, isAsked, page}) =>
 
 const EXCEPTIONS = [
   isRefused,
+  isInRefusedList,
   asksForDetail,
   isAboutSomethingElse,
   isPaidToUser,

@@ -94,6 +94,7 @@ export const CUES = {
     'document|documentation|attachment|item required|needed|enclosed|attached|submitted',
     'document|certificate|item to be? submit|submitted|attach|attached|enclose|enclosed|bring|produced|provide',
     'list of document',
+    'document list',
     'what .. to bring|send|submit|include',
     'application|admission|document|documentation|submission requirement',
   ],

@@ -45,6 +45,8 @@ export const EXCEPTIONS = {
     'may|which|that|this|these|could|fee|cost|expense|example include',
     'see|refer|per|read|in|on to? the? attached|enclosed',
     'required field|information',
+    'yes no',
+    'if|sl|sr|serial no',
     'if|as|where|when required',
     // Signs that are no signatures.
     'sign|signed|signing up|out|language|onto|into',
@@ -100,7 +102,7 @@ export const EXCEPTIONS = {
   later: [
     'upon|on request|demand',
     'if|when|as requested|asked',
-    'may|might|will .. ask|asked|request|requested|contact',
+    'may|might .. ask|asked|request|requested|contact',
     'may|might be? required|need|require you? to',
     'agree|undertake|promise to provide|furnish|submit|supply|produce',
     'right to request|require|ask',
@@ -147,6 +149,7 @@ export const EXCEPTIONS = {
     'waive|waived|unable|refund|refunded|reimbursed|reimbursement|reimburse|payee|attorney',
     'payment|check|cheque will|shall be made|issued|sent|mailed|paid|deposited|credited',
     'payment .. to you|me',
+    'check .. bank statement',
     'direct deposit|credit',
   ],
   'not:guardian_signature': [
@@ -160,7 +163,7 @@ export const EXCEPTIONS = {
     'for .. office|official|staff|internal|agency|department|bank|admin|administrative|branch|treasurer use',
     '^ for .. use only',
     '^ office|official use',
-    '^ for the? office|staff only|purpose',
+    '^ for the? office|official|staff only|purpose',
     'do not write|complete|fill below|in this .. line|space|area|box|section',
     'completed|filled in|up|out? by the? office|staff|bank|branch|clerk',
   ],

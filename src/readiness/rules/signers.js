@@ -83,6 +83,7 @@ export const SIGNERS = {
       `presence|front of ${A}|two? .. witness|notary`,
       '^ witness 1|2|name? ^',
       'witnessed by',
+      '^ seconded by',
       'name of witness',
       'notary public|seal|stamp',
       'be notarized|notarised|witnessed|countersigned',

@@ -1,7 +1,14 @@
-// OCR often loses the slash in "Parent/Guardian".
+// OCR often loses the slash in "Parent/Guardian", and reads "I" as a bar.
 const WORD =
-  /parent(?=.?guardian)|(?:[a-z]\.){2,4}|[a-z\d\u00c0-\u024f]+(?:['’`][a-z]{1,2}\b|\(e?s\))?|[$£€₹#&]/gi;
-const SYMBOLS = {'£': '$', '€': '$', '₹': '$', '#': 'number', '&': 'and'};
+  /parent(?=.?guardian)|\|(?= (?:am|have|must|will|agree|hereby|give|under|certif|authori))|(?:[a-z]\.){2,4}|[a-z\d\u00c0-\u024f]+(?:['’ʼ`][a-z]{1,2}\b|\(e?s\))?|[$£€₹#&]/gi;
+const SYMBOLS = {
+  '£': '$',
+  '€': '$',
+  '₹': '$',
+  '#': 'number',
+  '&': 'and',
+  '|': 'i',
+};
 
 // "Submit" gives an order; "includes" only describes.
 const KEEPS_ITS_S = /(?:[sui]s|^(?:includes|provides|shows|sends|does|dues))$/;
@@ -33,7 +40,7 @@ export const stemOf = word => {
   if (word.length === 1) {
     return SYMBOLS[word] ?? word.toLowerCase();
   }
-  const plain = word.toLowerCase().replace(/['’`]s$|\(e?s\)$|['’`.]/g, '');
+  const plain = word.toLowerCase().replace(/['’ʼ`]s$|\(e?s\)$|['’`.]/g, '');
   if (plain.length < 4 || !plain.endsWith('s') || KEEPS_ITS_S.test(plain)) {
     return plain;
   }
