@@ -4,6 +4,11 @@ const PATHS = `
   UNION ALL SELECT path FROM Attachment
   UNION ALL SELECT pngPath FROM Signature`;
 
+const tellIndexes = command =>
+  ['HeadingIndex', 'SearchIndex'].map(
+    index => `INSERT INTO ${index} (${index}, rank) VALUES (${command})`,
+  );
+
 export const upkeepQueries = connection => ({
   /** Those of the given stored paths that no row names. */
   unusedPaths: async paths => {
@@ -18,12 +23,15 @@ export const upkeepQueries = connection => ({
   /** Statements that leave the database as a fresh install has it. */
   removeEverything: () =>
     [
+      // Wiping the indexes word by word is slow, and rebuilding them wipes all.
+      ...tellIndexes("'secure-delete', 0"),
       'DELETE FROM Form',
       'DELETE FROM FormTally',
       'DELETE FROM StagedPage',
       'DELETE FROM Signature',
       'DELETE FROM Category WHERE NOT builtIn',
-      "INSERT INTO SearchIndex (SearchIndex) VALUES ('rebuild')",
+      ...tellIndexes("'rebuild', NULL"),
+      ...tellIndexes("'secure-delete', 1"),
     ].map(sql => ({sql, params: []})),
 
   /** Gives free pages back to the device. */

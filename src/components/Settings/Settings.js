@@ -1,9 +1,20 @@
+import Content from 'common/Screen/Content';
 import Screen from 'common/Screen/Screen';
 import TopBar from 'common/Screen/TopBar';
 import strings from 'localization';
+import Categories from './Categories';
+import Signatures from './Signatures';
+import YourData from './YourData';
 
 export const SettingsPane = ({onBack}) => (
-  <TopBar title={strings.library.sections.settings} onBack={onBack} />
+  <>
+    <TopBar title={strings.library.sections.settings} onBack={onBack} />
+    <Content>
+      <Signatures />
+      <Categories />
+      <YourData />
+    </Content>
+  </>
 );
 
 const Settings = ({navigation}) => (
