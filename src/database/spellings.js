@@ -7,7 +7,10 @@ const withCapitals = list =>
     [letter.toUpperCase(), rest.join('')],
   ]);
 
+const INVISIBLE = '\u00AD\u200B\u200C\u200D\u200E\u200F\u2060\uFEFF';
+
 const LETTERS = [
+  ...[...INVISIBLE].map(mark => [mark, '']),
   ...withCapitals('łl øo đd ðd ħh þth æae œoe ёе йи'),
   ...withCapitals('άα έε ήη ίι ϊι όο ύυ ϋυ ώω'),
   ...Object.entries({ß: 'ss', ẞ: 'ss', ı: 'i', ΐ: 'ι', ΰ: 'υ', ʼ: "'"}),
@@ -15,12 +18,10 @@ const LETTERS = [
 
 const PLAIN = '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz';
 const fullWidth = plain => String.fromCharCode(plain.charCodeAt(0) + 0xfee0);
-const INVISIBLE = '\u00AD\u200B\u200C\u200D\u200E\u200F\u2060\uFEFF';
 
 // Reading takes these out of page text, but they can be typed or pasted.
 const TYPED = [
   ...[...PLAIN].map(plain => [fullWidth(plain), plain]),
-  ...[...INVISIBLE].map(mark => [mark, '']),
   ...Object.entries({ﬀ: 'ff', ﬁ: 'fi', ﬂ: 'fl', ﬃ: 'ffi', ﬄ: 'ffl'}),
 ];
 

@@ -1,1 +1,3 @@
-export {};
+export const searchForms = ({search}, question) => search.find(question);
+
+export const loadIssuers = ({search}) => search.issuers();
