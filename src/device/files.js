@@ -36,13 +36,18 @@ const read = async (path, {position = 0, length = Infinity} = {}) => {
   return bytes;
 };
 
-const write = async (path, bytes) => {
-  const chunkAt = start =>
-    fromUint8Array(bytes.subarray(start, start + CHUNK_BYTES));
-  await RNFS.writeFile(path, chunkAt(0), 'base64');
-  for (let done = CHUNK_BYTES; done < bytes.length; done += CHUNK_BYTES) {
-    await RNFS.appendFile(path, chunkAt(done), 'base64');
+const chunkAt = (bytes, start) =>
+  fromUint8Array(bytes.subarray(start, start + CHUNK_BYTES));
+
+const append = async (path, bytes) => {
+  for (let done = 0; done < bytes.length; done += CHUNK_BYTES) {
+    await RNFS.appendFile(path, chunkAt(bytes, done), 'base64');
   }
+};
+
+const write = async (path, bytes) => {
+  await RNFS.writeFile(path, chunkAt(bytes, 0), 'base64');
+  await append(path, bytes.subarray(CHUNK_BYTES));
 };
 
 // Where the libraries leave copies, and which names there are such copies.
@@ -86,6 +91,7 @@ export const files = {
   makeDir: path => RNFS.mkdir(path),
   read,
   write,
+  append,
   copy: (from, to) => RNFS.copyFile(from, to),
   move: (from, to) => RNFS.moveFile(from, to),
   remove,

@@ -48,6 +48,12 @@ describe.each(PLATFORMS)('files on %s', platform => {
     expect(await files.size(file)).toBe(0);
   });
 
+  test('appending adds to the end', async () => {
+    put(file, '012');
+    await files.append(file, new Uint8Array(Buffer.from('345')));
+    expect(textOf(await files.read(file))).toBe('012345');
+  });
+
   test('files are copied, moved and listed', async () => {
     const folder = `${files.dataDir}/files`;
     expect(await files.list(folder)).toEqual([]);
