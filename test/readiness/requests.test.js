@@ -171,6 +171,8 @@ table('other meanings', [
   ['Provide your NRIC or passport number.', ''],
   ['Provide the name shown on your passport.', ''],
   ['Invoice number is required.', ''],
+  ['Send us your signed authorization.', ''],
+  ['Submit a new certificate each year.', ''],
   ['Pet parent signature', ''],
   ['List all children under 18.', ''],
   ['Read the enclosed documents first.', ''],

@@ -1,3 +1,4 @@
+import {GRAMMAR} from '../rules/cues';
 import {SIGNERS} from '../rules/signers';
 import {howAsked} from './asking';
 import {isFee, isSilenced} from './silence';
@@ -8,10 +9,34 @@ const SUPPORTING = 'supporting_attachment';
 const MERIT = {likely: 100, asked: 20, exactName: 8, unconditional: 4};
 const CLEAREST_LENGTH = 10;
 
-const likelihoodOf = (says, isAskedByLayout) => {
+/** An item that gives its own order takes only conditions from its heading. */
+const contextOf = ({says}, heading) => {
+  const shared = {...heading?.says, ...says};
+  return says.send ? {...shared, must: says.must, firm: says.firm} : shared;
+};
+
+/** A line to sign on is an order, unless the page keeps it for some people. */
+const isLineToSign = ({role, kind}, {text}, page) =>
+  role === 'act' &&
+  kind in SIGNERS &&
+  !/[.?]$/.test(text) &&
+  !page.says[`sometimes:${kind}`];
+
+const isAlternative = ({from}, {words}) =>
+  words[from - 1]?.stem === 'or' ||
+  (words[from - 2]?.stem === 'or' &&
+    GRAMMAR.determiners.has(words[from - 1].stem));
+
+const likelihoodOf = ({hit, sentence, says, isListed, page}) => {
   const isOrdered =
-    says.send || says.sent || says.need || says.order || isAskedByLayout;
-  return says.must || says.firm || (isOrdered && !says.condition)
+    says.send ||
+    says.sent ||
+    says.need ||
+    says.order ||
+    isListed ||
+    isLineToSign(hit, sentence, page);
+  const isConditional = says.condition || isAlternative(hit, sentence);
+  return says.must || says.firm || (isOrdered && !isConditional)
     ? 'likely'
     : 'possible';
 };
@@ -61,7 +86,7 @@ export const judge = (sentence, heading, page) => {
   if (proofs.length === 0) {
     return proofs;
   }
-  const says = {...heading?.says, ...sentence.says};
+  const says = contextOf(sentence, heading);
   const isListed = Boolean(heading) && !isLabel(sentence);
   const best = new Map();
 
@@ -76,13 +101,7 @@ export const judge = (sentence, heading, page) => {
     ) {
       return;
     }
-    // A line to sign on is an order, unless the page keeps it for some people.
-    const isLineToSign =
-      role === 'act' &&
-      hit.kind in SIGNERS &&
-      !/[.?]$/.test(sentence.text) &&
-      !page.says[`sometimes:${hit.kind}`];
-    const likelihood = likelihoodOf(says, isListed || isLineToSign);
+    const likelihood = likelihoodOf({hit, sentence, says, isListed, page});
     const rank = rankOf({hit, likelihood, asked, says, length: words.length});
     const isAttached = isPaper(hit) && isAsked && !says.later;
     const kinds = isAttached ? [hit.kind, SUPPORTING] : [hit.kind];

@@ -4,6 +4,7 @@ const WIDEST_GAP = 0.06;
 const MOST_COLUMNS = 4;
 const INDENT = 0.012;
 const LONGEST_TITLE = 12;
+const LONGEST_LEAD_IN = 40;
 const LONGEST_BARE_ITEM = 24;
 
 // Nothing marks where a list stops. Doubt grows with each paragraph that names

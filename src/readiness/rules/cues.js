@@ -73,6 +73,7 @@ export const CUES = {
   /** Shows that only some applicants need a witness. */
   'sometimes:signed_supporting_page': [
     'cannot|unable|cant to? sign',
+    'complete|sign this section|part|page only? if',
     'signed|sign by|with a|an? mark|x',
   ],
 

@@ -13,7 +13,7 @@ export const EXCEPTIONS = {
   /** Hides every shorter phrase inside it. */
   otherMeaning: [
     // Receiving something.
-    'date|time|day|week|month|acknowledgement|acknowledgment|confirmation|notice|proof of the? receipt',
+    'date|time|day|week|month|method|acknowledgement|acknowledgment|confirmation|notice|proof of the? receipt',
     'upon|on|after|in|following|before|from|pending receipt',
     'prior to receipt',
     'acknowledge|acknowledged|acknowledging|confirm the? receipt',
@@ -35,6 +35,7 @@ export const EXCEPTIONS = {
     'this|these document|certificate|affidavit|attestation',
     'request|obtain|receive|received|given|get|make|print .. copy of?',
     'copy|photocopy of this',
+    'your|this signed authorization|authorisation|waiver|release|agreement',
     'copy|photocopy of the completed|signed? form|application|authorization|authorisation|agreement|notice|consent|release|request',
     'satisfactory evidence of? identification|identity?',
     'change|update .. id|identity document',
@@ -60,7 +61,7 @@ export const EXCEPTIONS = {
 
   /** Straight after a paper's name, asks for a fact from it instead. */
   detail: [
-    'number|no|num|nos|date|expiry|expiration|exp|state|detail|holder|type|amount|total|name|information|info|status|method|option|plan|schedule|term|history|policy|waiver|structure|mode|frequency|office|agency|service|application|fee|issue|country|class',
+    'number|no|num|nos|date|expiry|expiration|exp|state|detail|holder|type|amount|total|name|information|info|status|method|option|plan|schedule|term|history|policy|waiver|structure|mode|frequency|office|agency|service|application|fee|issue|country|class|member',
   ],
 
   refuseNext: [

@@ -151,7 +151,11 @@ export const PAPERS = {
     paper: [
       'document|documentation|paperwork|proof|evidence',
       'copy|photocopy of',
-      'certificate|transcript|diploma|resume|cv|essay|portfolio|testimonial',
+      'transcript|diploma|resume|cv|essay|portfolio|testimonial',
+      'birth|marriage|death|divorce|baptism|baptismal|medical|fitness|health|disability|vaccination|rabies|insurance certificate',
+      'transfer|leaving|migration|character|caste|category|income|degree|experience|school|original|relevant|all certificate',
+      'certificate from',
+      'certificate of birth|marriage|death|insurance|title|incorporation|completion',
       'curriculum vitae',
       'photo|photograph',
       'passport photo|photograph',

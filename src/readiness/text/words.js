@@ -11,7 +11,8 @@ const SYMBOLS = {
 };
 
 // "Submit" gives an order; "includes" only describes.
-const KEEPS_ITS_S = /(?:[sui]s|^(?:includes|provides|shows|sends|does|dues))$/;
+const KEEPS_ITS_S =
+  /(?:[sui]s|^(?:includes|provides|shows|sends|submits|does|dues))$/;
 
 // Letters that OCR takes for one another, each set folded to one spelling.
 const LOOK_ALIKES = /rn|vv|[l1t0c5]/g;
