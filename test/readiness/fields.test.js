@@ -38,6 +38,8 @@ describe('printed fields', () => {
     ['Gender:      ☐ Female', []],
     ['Member? ___ Yes ___ No', []],
     ['Fees .............. 12', []],
+    ['Fax:        555 0100', []],
+    ['Give us two key facts:\n1. Who', []],
     ['Phone: 555 0100', []],
     ['Name:\n\nFor office use only\nReceived by: ________', ['Name']],
   ])('%j', (text, labels) => {

@@ -2,6 +2,8 @@ import {assess, markOf} from './support';
 
 test.each([
   ['Sign here', true],
+  ['You must first sign it.', true],
+  ['The person who signs', true],
   ['SIGNATURE', true],
   ['It must be signed.', true],
   ['I, the undersigned, agree.', true],

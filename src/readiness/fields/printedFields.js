@@ -15,6 +15,7 @@ const SENDS_TO = /\b(?:mail|send|return|submit|fax|email) to\W*$/i;
 
 const RIGHT_MARGIN = 0.92;
 const NARROWEST_BLANK = 0.03;
+const VALUE_DISTANCE = 0.12;
 const MOST_WORDS_IN_LABEL = 12;
 const CAPTION_INDENT = 0.2;
 const LONGEST_CAPTION = 70;
@@ -86,6 +87,18 @@ const ruledFields = (line, before, nextRow) => {
   return {fields: fields.map(field => ({...field, isRuled: true})), rest: from};
 };
 
+/** Whether the text beside a label is its own blank, its tick boxes or its printed value. */
+const leavesNoBlank = ({text}, gap) =>
+  gap < NARROWEST_BLANK ||
+  STARTS_WITH_BLANK.test(text) ||
+  STARTS_WITH_BOX.test(text) ||
+  (gap < VALUE_DISTANCE && /^[\d(+][\d(). -]{6}/.test(text));
+
+const headsList = (label, below) =>
+  Boolean(below) &&
+  (label.split(' ').length > 3 || /^[a-z]/.test(label)) &&
+  (markerOf(below.text)?.style === 'bullet' || /^\(?[1a][.)]/.test(below.text));
+
 /** A label whose blank is empty space, or a rule that is not in the text. */
 const colonField = (line, from, next, nextRow) => {
   const {text, box} = line;
@@ -101,12 +114,9 @@ const colonField = (line, from, next, nextRow) => {
   const end = next
     ? next.box.x
     : Math.min(1, Math.max(RIGHT_MARGIN, start + 2 * NARROWEST_BLANK));
-  const below = next ? '' : lineBelow(box, nextRow)?.text ?? '';
   const isAnsweredElsewhere = next
-    ? end - start < NARROWEST_BLANK ||
-      STARTS_WITH_BLANK.test(next.text) ||
-      STARTS_WITH_BOX.test(next.text)
-    : markerOf(below)?.style === 'bullet' && label.split(' ').length > 3;
+    ? leavesNoBlank(next, end - start)
+    : headsList(label, lineBelow(box, nextRow));
   return isAnsweredElsewhere
     ? null
     : fieldOf(

@@ -18,7 +18,9 @@ const opensList = sentence => {
   if (says.listTitle && words.length <= LONGEST_TITLE && !text.endsWith('.')) {
     return true;
   }
-  const pointsOn = says.leadIn || (/:\s?-?$/.test(text.slice(-3)) && !hasBlank);
+  const pointsOn =
+    (says.leadIn && words.length <= LONGEST_LEAD_IN) ||
+    (/:\s?-?$/.test(text.slice(-3)) && !hasBlank);
   const asks =
     says.send ||
     says.sent ||

@@ -14,12 +14,10 @@ export const EXCEPTIONS = {
   otherMeaning: [
     // Receiving something.
     'date|time|day|week|month|method|acknowledgement|acknowledgment|confirmation|notice|proof of the? receipt',
-    'upon|on|after|in|following|before|from|pending receipt',
+    'upon|on|after|in|before|from|pending receipt',
     'prior to receipt',
     'acknowledge|acknowledged|acknowledging|confirm the? receipt',
     'receipt of|by',
-    'file|filed|filing .. tax return',
-
     'return|read|delivery|gross|tax|business|temporary receipt',
     'we|will .. send|issue|provide|email|mail|receive you? a|an|the|your? receipt|invoice|copy?',
     'receipt|invoice will be issued|sent|emailed|mailed|provided|given',
@@ -28,6 +26,7 @@ export const EXCEPTIONS = {
     'responsible|responsibility|liable .. for .. payment',
     'receive|receiving|received|request|requesting|authorize|authorise|assign|delay|deny|obtain|issue|withhold .. payment',
     'treatment payment',
+    'no refund',
     'a|the|your|and|by|with background|credit|record|police|reference check',
     'a|the|and check box|mark|the|all|one|that|if|your',
     // Names that only look like papers.
@@ -40,6 +39,7 @@ export const EXCEPTIONS = {
     'satisfactory evidence of? identification|identity?',
     'change|update .. id|identity document',
     'photo|photograph release|consent|permission|policy',
+    'file|filed|filing .. tax return',
     // Verbs that order no paper.
     `provide|include|submit|supply|furnish|send us|with? with? ${QUALIFIER}? ${QUALIFIER}? ${QUALIFIER}? ${FACTS}`,
     `provide|include|submit a|an ${QUALIFIER}? explanation`,
@@ -50,12 +50,14 @@ export const EXCEPTIONS = {
     'if|sl|sr|serial no',
     'if|as|where|when required',
     // Signs that are no signatures.
-    'sign|signed|signing up|out|language|onto|into',
+    'sign|signs|signed|signing up|out|language|onto|into',
     'sign|signed|signing in to|at|sheet|with|using',
-    'first|early|warning|vital|any|road|street|stop|dollar|yard|call|clinical|no|traffic|a sign',
-    'sign and|or? symptom',
-    'symptom and|or? sign',
-    'show|shows|showed|showing sign',
+    'warning|vital|stop|dollar|yard|call|clinical|traffic sign|signs',
+    'first|early|any|all|no|the|road|street|posted|show|shows|showed|showing signs',
+    'the|of first sign',
+    'sign|signs and|or? symptom',
+    'symptom and|or? signs',
+    'signs of',
     'sign of illness|infection|injury|damage|abuse|distress|a|an',
   ],
 
@@ -156,30 +158,5 @@ export const EXCEPTIONS = {
   'not:guardian_signature': [
     'pet parent',
     'children|dependent|dependant|beneficiary|occupant|sibling|people|nominee|household|number ... under 18',
-  ],
-
-  /** Heads a part that the issuer fills in. */
-  office: [
-    'office|official|staff|internal|agency|department|departmental|bank|admin|administrative|administration|court|branch|company|school|club|library|dmv|treasurer|committee|clerk|county|city|township|accounting use only',
-    'for .. office|official|staff|internal|agency|department|bank|admin|administrative|branch|treasurer use',
-    '^ for .. use only',
-    '^ office|official use',
-    '^ for the? office|official|staff only|purpose',
-    'do not write|complete|fill below|in this .. line|space|area|box|section',
-    'completed|filled in|up|out? by the? office|staff|bank|branch|clerk',
-  ],
-  /** Shows that an office part high on a page does not run to its foot. */
-  applicantData: [
-    'you|your|my|our|birth|dob|address|phone|telephone|mobile|email|surname|parent',
-  ],
-  /** A footer that speaks to the reader often follows the office's box. */
-  toReader: ['please|you|your'],
-  restOfPage: ['below this line', 'this page'],
-  /** Ends an office part, or a list. */
-  applicantPart: [
-    '^ section|part|step 1|2|3|4|5|6|7|8|9|a|b|c|d|e|f|i|ii|iii|iv|v|vi',
-    '^ applicant|personal|student|patient|your|child|member information|detail',
-    '^ declaration|instruction',
-    'completed|filled in|up|out? by the? applicant|parent|candidate|student',
   ],
 };

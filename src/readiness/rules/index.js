@@ -2,6 +2,7 @@ import {createPhraseBook} from '../text/phrases';
 import {CUES} from './cues';
 import {EXCEPTIONS} from './exceptions';
 import {PAPERS} from './papers';
+import {PARTS} from './parts';
 import {SIGN_WORDS, SIGNERS} from './signers';
 
 const tablesOf = (groups, kind) =>
@@ -11,5 +12,5 @@ export const PHRASE_BOOK = createPhraseBook([
   ...Object.entries({...PAPERS, ...SIGNERS}).flatMap(([kind, groups]) =>
     tablesOf(groups, kind),
   ),
-  ...tablesOf({...CUES, ...EXCEPTIONS, sign: SIGN_WORDS}),
+  ...tablesOf({...CUES, ...EXCEPTIONS, ...PARTS, sign: SIGN_WORDS}),
 ]);

@@ -38,6 +38,7 @@ export const SIGNERS = {
       `i|we . agree|happy|willing to|for my|our ${CHILD}`,
       `i|we .. the|a undersigned|legal? ${PARENT} .. of`,
       `undersigned ${PARENT}`,
+      `am|are the legal? ${PARENT} .. of`,
       `as the|a? legal? ${PARENT} ... i|we`,
     ],
   },
@@ -99,5 +100,5 @@ export const SIGNERS = {
 
 /** The word "sign" in the sense that makes a signature expected. */
 export const SIGN_WORDS = [
-  'sign|signed|signing|signature|undersigned|signatory|countersign|countersigned|cosign|unsigned',
+  'sign|signs|signed|signing|signature|undersigned|signatory|countersign|countersigned|cosign|unsigned',
 ];

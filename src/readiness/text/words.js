@@ -12,7 +12,7 @@ const SYMBOLS = {
 
 // "Submit" gives an order; "includes" only describes.
 const KEEPS_ITS_S =
-  /(?:[sui]s|^(?:includes|provides|shows|sends|submits|does|dues))$/;
+  /(?:[sui]s|^(?:includes|provides|shows|sends|submits|signs|does|dues))$/;
 
 // Letters that OCR takes for one another, each set folded to one spelling.
 const LOOK_ALIKES = /rn|vv|[l1t0c5]/g;
