@@ -12,6 +12,9 @@ const FONT = new URL(
 );
 const PAGES = Object.values(SAMPLE_FORMS).flat();
 
+const fixture = name =>
+  fs.readFileSync(new URL(`../../test/fixtures/${name}`, import.meta.url));
+
 export const blankJpeg = () =>
   new Uint8Array(
     jpeg.encode({
@@ -76,6 +79,8 @@ export const makeSamples = () =>
         altered('Scanned with a scanner app', scanned),
         '"ocrState":"failed"',
       ],
+      ['owner-locked.pdf', fixture('owner-locked.pdf'), 'id_copy'],
+      ['needs-password.pdf', fixture('needs-password.pdf'), 'pdfLocked'],
       ['dynamic.pdf', altered('Please wait...', dynamic), 'pdfDynamic'],
       [
         'cut-short.pdf',

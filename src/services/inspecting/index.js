@@ -36,7 +36,8 @@ export const createInspector = ({files, images, storage, pdfs}) => {
         throw new AppError('fileTooLarge');
       }
       const head = await files.read(path, {position: 0, length: HEAD_BYTES});
-      if (filetypemime(head).some(mime => PHOTO_TYPE.test(mime))) {
+      const types = filetypemime(head);
+      if (types.some(mime => PHOTO_TYPE.test(mime))) {
         const pictures = await inspectImage({files, images, storage}, path);
         return pictures.map(picture => ({
           ...picture,
@@ -44,7 +45,11 @@ export const createInspector = ({files, images, storage, pdfs}) => {
           pageCount: 1,
         }));
       }
-      if (String.fromCharCode(...head).includes('%PDF-')) {
+      // A zip can hold a PDF uncompressed, header and all.
+      if (
+        !types.includes('application/zip') &&
+        String.fromCharCode(...head).includes('%PDF-')
+      ) {
         return inspectPdf(path);
       }
       throw new AppError('notPdfOrImage');

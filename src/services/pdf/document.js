@@ -96,10 +96,9 @@ export const openDocument = async (files, path) => {
     task.destroy().catch(() => {});
   };
 
-  pdf = await guard(() => task.promise).catch(error => {
-    close();
-    throw error;
-  });
+  // A task that failed to open is only dropped: destroying it while it waits for
+  // bytes throws inside PDF.js, where nothing can catch it.
+  pdf = await guard(() => task.promise);
 
   const withPage = (index, work) =>
     guard(async () => {

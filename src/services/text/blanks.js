@@ -27,7 +27,7 @@ const splitAtBlanks = piece => {
 };
 
 const isWrittenOn = (blank, piece) =>
-  piece.font !== blank.font &&
+  (piece.font !== blank.font || piece.order > blank.order + 1) &&
   areLevel(piece, blank) &&
   piece.left > blank.left - piece.size / 2 &&
   (piece.left + piece.right) / 2 < blank.right - piece.size;

@@ -7,8 +7,11 @@ const OVERPRINT = 0.15;
 const OVERPRINT_CELL = 4;
 
 // PDF.js puts a space after each widely spaced letter, and no more between words.
-const SPACED_LETTERS = /^(?:[A-Za-zÀ-ÿ] ){3}(?:\S )*\S$/;
+const SPACED_LETTERS = /(?:^| )(?:[A-Za-zÀ-ÿ] ){3}[A-Za-zÀ-ÿ](?: |$)/;
 const LONGEST_WORD = 14;
+
+const isLetterSpaced = text =>
+  SPACED_LETTERS.test(text) && text.split(' ').length > 0.44 * text.length;
 
 const withoutOverprints = runs => {
   const cells = new Map();
@@ -54,7 +57,7 @@ export const siftTextLayer = runs => {
     }
     own.forEach(run => {
       run.text = clean(run.text);
-      if (SPACED_LETTERS.test(run.text)) {
+      if (isLetterSpaced(run.text)) {
         run.text = run.text.replace(/ /g, '');
         run.runsTogether = run.text.length > LONGEST_WORD;
         garbled += run.runsTogether ? run.text.length : 0;
