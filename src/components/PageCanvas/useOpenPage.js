@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import usePagePicture from 'hooks/usePagePicture';
 import usePaper from './usePaper';
 
 /** The page on show: the first one, unless `firstId` names another. */
@@ -8,7 +9,10 @@ const useOpenPage = (pages, firstId) => {
     0,
     pages.findIndex(({id}) => id === pageId),
   );
-  return {at, open, paper: usePaper(pages[at])};
+  const paper = usePaper(pages[at]);
+  // Once this page shows, the next one is drawn ahead into the cache.
+  usePagePicture((paper.picture && pages[at + 1]) || pages[at], 'full');
+  return {at, open, paper};
 };
 
 export default useOpenPage;

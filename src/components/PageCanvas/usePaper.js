@@ -26,6 +26,7 @@ const usePaper = stored => {
   return {
     values: [],
     tickBoxes: [],
+    placesToSign: [],
     ...loaded,
     page: {...stored, width, height},
     size,

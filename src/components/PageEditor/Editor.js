@@ -6,6 +6,7 @@ import Screen from 'common/Screen/Screen';
 import Confirm from 'common/Sheet/Confirm';
 import useZoom from 'common/Zoomable/useZoom';
 import ZoomButtons from 'common/Zoomable/ZoomButtons';
+import useLayout from 'hooks/useLayout';
 import useLeaveGuard from 'hooks/useLeaveGuard';
 import useRequest from 'hooks/useRequest';
 import strings from 'localization';
@@ -33,6 +34,8 @@ const Editor = ({form, marks, pageId, task, onLeave}) => {
   const save = useRequest(saveMarks);
   const guard = useLeaveGuard(draft.unsaved);
   const onTop = useIsFocused();
+  const {short} = useLayout();
+  const typing = selected && isWriting(selected);
 
   const startTask = useEffectEvent(() => {
     const [line] = freeSignatureLines(page, editor.marks);
@@ -55,14 +58,17 @@ const Editor = ({form, marks, pageId, task, onLeave}) => {
 
   return (
     <Screen edges={ABOVE_BAR} style={styles.screen}>
-      <EditorBar
-        title={strings.pages.position(at + 1, pages.length)}
-        saving={save.busy}
-        onUndo={editor.undo}
-        onRedo={editor.redo}
-        onDone={finish}
-        onClose={onLeave}
-      />
+      {/* On a phone on its side, the keyboard leaves no room for this bar. */}
+      {!(typing && short) && (
+        <EditorBar
+          title={strings.pages.position(at + 1, pages.length)}
+          saving={save.busy}
+          onUndo={editor.undo}
+          onRedo={editor.redo}
+          onDone={finish}
+          onClose={onLeave}
+        />
+      )}
       <FieldStrip editor={editor} />
       <EditorCanvas
         editor={editor}
@@ -80,7 +86,7 @@ const Editor = ({form, marks, pageId, task, onLeave}) => {
         }
       />
       <SafeAreaView edges={['bottom']} style={styles.bottomBar}>
-        {selected && isWriting(selected) ? (
+        {typing ? (
           <TypingBar editor={editor} />
         ) : (
           <Toolbar

@@ -81,7 +81,7 @@ const EditorCanvas = ({editor, signing, zoom, controls}) => {
       }>
       <Paper paper={paper} marks={marks.filter(({id}) => id !== selected?.id)}>
         {fields
-          .filter(field => field.open && !isSigned(field, marks))
+          .filter(field => field.open && !isSigned(field.blank, marks))
           .map(field => (
             <Area
               key={field.id}

@@ -7,10 +7,13 @@ import styles from './styles';
 
 const SHOWN_MS = 4000;
 
+const hintFor = mark =>
+  isTick(mark) ? 'tick' : mark.type !== 'text' && 'drag';
+
 /** Says once, for a moment, what the page will do with a touch. */
 const Hint = ({editor: {tool, selected}}) => {
   const [given, setGiven] = useState([]);
-  const name = selected ? isTick(selected) && 'tick' : tool;
+  const name = selected ? hintFor(selected) : tool;
   const due = name && !given.includes(name) ? name : null;
 
   useEffect(() => {

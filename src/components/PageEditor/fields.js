@@ -51,11 +51,11 @@ const standsOn = (mark, blank) => {
   );
 };
 
-/** `marks` are those of the field's page. */
-export const isSigned = ({blank}, marks) =>
+/** `marks` are those of the blank's page. */
+export const isSigned = (blank, marks) =>
   marks.some(mark => mark.type === 'signature' && standsOn(mark, blank));
 
 export const freeSignatureLines = (page, marks) =>
   (page.findings?.fields ?? [])
-    .filter(field => field.isSignature && !isSigned(field, marks))
+    .filter(field => field.isSignature && !isSigned(field.blank, marks))
     .map(field => ({...field, id: fieldId(page, field), page}));

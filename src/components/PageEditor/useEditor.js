@@ -91,7 +91,7 @@ const useEditor = (pages, stored, firstPageId) => {
 
     add: (mark, onField) => {
       put(mark);
-      select(mark, onField);
+      turnTo({mark, onField, look: closeUp(mark)});
     },
 
     type: text => {

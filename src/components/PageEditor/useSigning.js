@@ -6,11 +6,11 @@ import routes from 'navigation/routes';
 import {loadSignatures} from 'store/actions';
 import {centreOf} from 'utils/marks/frames';
 import {signatureAt} from 'utils/marks/newMarks';
-import {freeSignatureLines} from './fields';
+import {freeSignatureLines, isSigned} from './fields';
 
 /**
- * Puts a signature on a spot, which is {field} or {point}: the only saved one,
- * one that the user chooses, or one drawn on the pad just then.
+ * Puts a signature on a spot, which is {field}, {blank} or {point}: the only
+ * saved one, one that the user chooses, or one drawn on the pad just then.
  */
 const useSigning = (editor, zoom) => {
   const navigation = useNavigation();
@@ -18,8 +18,8 @@ const useSigning = (editor, zoom) => {
   const [choice, setChoice] = useState(null);
   const atPad = useRef(null);
 
-  const place = ({field, point, replacedId}, signature) => {
-    const spot = {blank: field?.blank, point};
+  const place = ({field, blank, point, replacedId}, signature) => {
+    const spot = {blank: field?.blank ?? blank, point};
     const mark = signatureAt(editor.page, spot, signature);
     setChoice(null);
     editor.add({...mark, id: replacedId ?? mark.id}, field);
@@ -50,7 +50,7 @@ const useSigning = (editor, zoom) => {
   );
 
   const signAt = async spot => {
-    const {value: saved} = await list.run();
+    const {value: saved} = list.busy ? {} : await list.run();
     if (saved?.length === 0) {
       openPad({spot, saved});
     } else if (saved?.length === 1 && !spot.replacedId) {
@@ -70,13 +70,20 @@ const useSigning = (editor, zoom) => {
     signAt,
 
     sign: () => {
-      const lines = freeSignatureLines(editor.page, editor.marks);
+      const {page, paper, marks} = editor;
+      const lines = freeSignatureLines(page, marks);
       const field = lines.find(({id}) => id === editor.field?.id) ?? lines[0];
+      const blank = paper.placesToSign.find(box => !isSigned(box, marks));
       editor.letGo();
-      return signAt(field ? {field} : {point: middleOfView()});
+      return signAt(field || blank ? {field, blank} : {point: middleOfView()});
     },
 
-    replace: mark => signAt({point: centreOf(mark), replacedId: mark.id}),
+    replace: mark => {
+      const {field} = editor;
+      const isOnField = field && isSigned(field.blank, [mark]);
+      const spot = isOnField ? {field} : {point: centreOf(mark)};
+      return signAt({...spot, replacedId: mark.id});
+    },
 
     /** The props of a SignatureChooser, while there is a choice to make. */
     chooser: choice && {

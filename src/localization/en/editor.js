@@ -16,6 +16,7 @@ export default {
     ink: 'Draw with one finger, move with two',
     highlight: 'Drag over words, move with two fingers',
     signature: 'Tap where you want to sign',
+    drag: 'Drag it to move it',
     tick: 'Tap to add another tick',
   },
   field: (number, total, label) =>

@@ -4,6 +4,7 @@ import {fineFieldsAfter, hasChanges, marksAfter} from 'utils/marks/changes';
 import {reverseTurn} from 'utils/marks/frames';
 import {valueMarks} from 'utils/marks/newMarks';
 import {now} from 'utils/time';
+import {placesToSign} from './placesToSign';
 
 export const createAnnotations = tools => {
   const {db, formChanges, pagePictures, pdfRenderer} = tools;
@@ -47,15 +48,16 @@ export const createAnnotations = tools => {
   return {
     ofForm: formId => db.annotations.ofForm(formId),
 
-    /** What lies under a page's marks: its picture, field values and empty tick boxes. */
+    /** What lies under a page's marks: its picture, field values, and places to tick and sign. */
     paperOf: async pageId => {
       const page = await db.pages.get(pageId);
       if (!page) {
         throw new AppError('pageGone');
       }
+      const asShown = box => turnBox(box, reverseTurn(page.textTurn));
       const widgets = page.widgets.map(widget => ({
         ...widget,
-        box: turnBox(widget.box, reverseTurn(page.textTurn)),
+        box: asShown(widget.box),
       }));
       return {
         picture: await pagePictures.get(page, 'full'),
@@ -63,6 +65,7 @@ export const createAnnotations = tools => {
         tickBoxes: widgets
           .filter(({type, value}) => type === 'check' && !value)
           .map(({box}) => box),
+        placesToSign: placesToSign(page).map(asShown),
       };
     },
 

@@ -12,7 +12,7 @@ import {
   withText,
 } from './textBoxes';
 
-const SIGNATURE = {width: 170 * POINT, low: 24 * POINT, high: 36 * POINT};
+const SIGNATURE = {width: 150 * POINT, low: 24 * POINT, high: 36 * POINT};
 
 const newMark = (page, place, content) => ({
   id: uuid(),
