@@ -63,3 +63,15 @@ test('when the rows cannot be deleted, their files stay', async () => {
   await expect(app.backup.eraseAll()).rejects.toThrow('disk I/O error');
   expect(await listingOf(app.device)).toEqual(before);
 });
+
+test('a file that will not go is owned up to, and goes the next time', async () => {
+  const app = await startApp();
+  await fillLibrary(app);
+  jest.spyOn(app.files, 'remove').mockRejectedValueOnce(new Error('EBUSY'));
+
+  await expect(app.backup.eraseAll()).rejects.toMatchObject({
+    code: 'eraseUnfinished',
+  });
+  await app.backup.eraseAll();
+  expect(app.files.pathsIn('')).toEqual([]);
+});

@@ -1,15 +1,25 @@
 import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
 import {freehand, signatureAt, textAt} from 'utils/marks/newMarks';
 import {withText} from 'utils/marks/textBoxes';
-import {CLAIM, pdfFile, photoFile} from '../support/app';
+import {encode, paint} from '../device/bitmaps';
+import {CLAIM, pdfFile} from '../support/app';
 
 const MANIFEST = 'readyleaf.json';
 
 const zigzag = size =>
   [0.1, 0.2, 0.3].map((x, at) => [x * size, (at % 2 ? 0.8 : 0.7) * size]);
 
+// Each has a grey of its own, so that two swapped files would be noticed.
+const photo = (name, grey) => ({
+  name,
+  bytes: encode(
+    paint(60, 80, () => [grey, grey, grey, 255]),
+    'png',
+  ),
+});
+
 export const addSignature = (app, name) =>
-  app.signatures.add({name, strokes: [zigzag(100)], png: photoFile().bytes});
+  app.signatures.add({name, strokes: [zigzag(100)], png: photo(name, 0).bytes});
 
 const describe = (app, form, details) =>
   app.forms.saveDetails(
@@ -53,8 +63,8 @@ const addClaim = async app => {
     predictionId: id,
   }));
   app.willPick(
-    photoFile('Card.png'),
-    photoFile('card.png'),
+    photo('Card.png', 200),
+    photo('card.png', 215),
     pdfFile('Reçu.pdf', 'Paid'),
   );
   await app.proofs.attach(idCopy, 'files');
@@ -70,7 +80,10 @@ export const fillLibrary = async app => {
   await addClaim(app);
 
   app.device.recognizer.willRead('School outing. A utility bill is required.');
-  const trip = await app.addForm(photoFile(), photoFile());
+  const trip = await app.addForm(
+    photo('photo.png', 230),
+    photo('photo.png', 245),
+  );
   await describe(app, trip, {title: 'Trip', category: 'School'});
   await app.pages.turn(trip.pages[1]);
   await app.proofs.setState(

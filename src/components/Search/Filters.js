@@ -9,6 +9,18 @@ import {loadCategories, loadIssuers} from 'store/actions';
 import RangeSheet from './RangeSheet';
 import styles from './styles';
 
+const PILL_LETTERS = 18;
+
+const shorten = name => {
+  const letters = [...name];
+  return letters.length > PILL_LETTERS
+    ? `${letters
+        .slice(0, PILL_LETTERS - 1)
+        .join('')
+        .trim()}…`
+    : name;
+};
+
 const describeRange = ({date, from, to}) =>
   strings.search.between(
     strings.search.dates[date],
@@ -22,6 +34,9 @@ const LABELS = {
   status: status => strings.form.statuses[status],
   range: describeRange,
 };
+
+// A long name would push the results off a small screen.
+const PILL_LABELS = {...LABELS, category: shorten, issuer: shorten};
 
 /** A pill for each filter, which opens its choices. A filter that is off is null. */
 const Filters = ({chosen, onChange}) => {
@@ -52,7 +67,7 @@ const Filters = ({chosen, onChange}) => {
             role="button"
             aria-checked={undefined}
             aria-label={strings.search.chosen(name, label ?? any)}
-            label={label ?? name}
+            label={label ? PILL_LABELS[filter](chosen[filter]) : name}
             selected={Boolean(label)}
             onPress={() => setOpen(filter)}
           />

@@ -1,5 +1,7 @@
+import {View} from 'react-native';
 import Content from 'common/Screen/Content';
 import Screen from 'common/Screen/Screen';
+import screenStyles from 'common/Screen/styles';
 import TopBar from 'common/Screen/TopBar';
 import strings from 'localization';
 import Categories from './Categories';
@@ -8,7 +10,9 @@ import YourData from './YourData';
 
 export const SettingsPane = ({onBack}) => (
   <>
-    <TopBar title={strings.library.sections.settings} onBack={onBack} />
+    <View style={screenStyles.column}>
+      <TopBar title={strings.library.sections.settings} onBack={onBack} />
+    </View>
     <Content>
       <Signatures />
       <Categories />

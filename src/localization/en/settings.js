@@ -134,6 +134,8 @@ export default {
   errors: {
     categoryTaken: 'There’s already a category with this name.',
     categoryBuiltIn: 'Built-in categories stay as they are.',
+    eraseUnfinished:
+      'Your forms are deleted, but some files are left. Use Delete all data once more.',
     notABackup:
       'This isn’t a Readyleaf backup. Choose a zip that was made with Export all data.',
     severalBackups:

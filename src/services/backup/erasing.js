@@ -1,3 +1,5 @@
+import AppError from 'utils/AppError';
+
 /** Leaves the app as a fresh install has it. A page being read finds its form gone. */
 export const eraseAll = async ({
   db,
@@ -16,8 +18,12 @@ export const eraseAll = async ({
     }),
   );
   events.emit('changed');
-  await storage.sweep();
-  await files.clearTemporary();
-  await settings.clear();
-  await db.upkeep.shrink();
+  try {
+    await storage.sweep();
+    await files.clearTemporary();
+    await settings.clear();
+    await db.upkeep.shrink();
+  } catch (error) {
+    throw new AppError('eraseUnfinished', {cause: error});
+  }
 };

@@ -1,5 +1,5 @@
+import {TextDecoder} from '@kayahr/text-encoding/no-encodings';
 import AppError from 'utils/AppError';
-import '../pdf/textDecoder';
 
 export const MANIFEST = 'readyleaf.json';
 const FORMAT = 'readyleaf-backup';
@@ -11,8 +11,9 @@ const CLOSING = ']}';
 const NEWLINE = 0x0a;
 const CHUNK_BYTES = 256 * 1024;
 
+// Hermes has an encoder of its own, but no decoder.
 const encode = text => new globalThis.TextEncoder().encode(text);
-const createDecoder = () => new globalThis.TextDecoder('utf-8', {fatal: true});
+const createDecoder = () => new TextDecoder('utf-8', {fatal: true});
 
 /** Starts the JSON file with what belongs to no form. Forms are added one by one. */
 export const startManifest = async (files, folder, shared) => {
