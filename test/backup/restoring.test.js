@@ -137,8 +137,10 @@ test('a backup too big for the free space is not unpacked', async () => {
   expect(unzip).not.toHaveBeenCalled();
 });
 
-test('cancelling the picker does nothing', async () => {
+test('cancelling the picker, or stopping during the check, does nothing', async () => {
   expect(await app.backup.restore()).toBeNull();
+  expect(await restoreZip(app, zip, app.backup.stop)).toBeNull();
+  expect(await app.db.signatures.all()).toEqual([]);
 });
 
 test('what is already here stays as it is', async () => {

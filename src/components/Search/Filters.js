@@ -58,7 +58,7 @@ const Filters = ({chosen, onChange}) => {
 
   return (
     <Row wrap style={styles.filters}>
-      {Object.entries(LABELS).map(([filter, labelOf]) => {
+      {Object.entries(PILL_LABELS).map(([filter, labelOf]) => {
         const {name, any} = words[filter];
         const label = chosen[filter] && labelOf(chosen[filter]);
         return (
@@ -67,7 +67,7 @@ const Filters = ({chosen, onChange}) => {
             role="button"
             aria-checked={undefined}
             aria-label={strings.search.chosen(name, label ?? any)}
-            label={label ? PILL_LABELS[filter](chosen[filter]) : name}
+            label={label ?? name}
             selected={Boolean(label)}
             onPress={() => setOpen(filter)}
           />

@@ -9,7 +9,8 @@ const VERSION = 1;
 const OPENING = '"forms":[';
 const CLOSING = ']}';
 const NEWLINE = 0x0a;
-const CHUNK_BYTES = 256 * 1024;
+// This much decodes on Hermes without a visible pause.
+const CHUNK_BYTES = 32 * 1024;
 
 // Hermes has an encoder of its own, but no decoder.
 const encode = text => new globalThis.TextEncoder().encode(text);

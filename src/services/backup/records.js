@@ -13,7 +13,7 @@ const TABLES = [
 ];
 
 /** For each table whose rows name a file: the column, and the file's type. */
-export const FILE_COLUMNS = {
+const FILE_COLUMNS = {
   pages: {column: 'sourcePath', mimeOf},
   attachments: {column: 'path', mimeOf: ({mime}) => mime},
   signatures: {column: 'pngPath', mimeOf: () => 'image/png'},

@@ -151,8 +151,8 @@ export const restore = async (services, job) => {
   job.report({stage: 'opening'});
   try {
     return await storage.withScratch(async folder => {
-      const backup = await unpack(services, file, folder);
-      return job.stopped ? null : addMissing(services, backup, job);
+      const backup = await unpack(services, job, file, folder);
+      return backup && addMissing(services, backup, job);
     });
   } finally {
     // A copy that will not go now is cleared at the next start.

@@ -58,9 +58,9 @@ const rootsUnder = async (list, folder, depth = 0) => {
 /**
  * Unpacks a picked file into `folder` and checks all of its JSON, so that a
  * refusal comes before any change. Gives an open manifest with its `formCount`,
- * and `locate` for its files.
+ * and `locate` for its files; or null if the job is stopped.
  */
-export const unpack = async (services, file, folder) => {
+export const unpack = async (services, job, file, folder) => {
   const {files} = services;
   // Trying to list it is the one way to learn whether a name is a folder's.
   const list = path => files.list(path).catch(() => []);
@@ -75,6 +75,9 @@ export const unpack = async (services, file, folder) => {
     checkShared(shared);
     let formCount = 0;
     for (let record = await next(); record; record = await next()) {
+      if (job.stopped) {
+        return null;
+      }
       checkRecord(record);
       formCount++;
     }
