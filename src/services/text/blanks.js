@@ -1,6 +1,6 @@
-import {areLevel, groupBy, middleOf} from './geometry';
+import {areLevel, middleOf} from './geometry';
 
-const AROUND_BLANKS = /( *)(_{3,})( *)/;
+const AROUND_BLANKS = /( ?)(_{3,})( ?)/;
 const NARROW = /[ !'(),./:;Ifijlrt]/g;
 const WIDE = /[A-HK-Zmw]/g;
 
@@ -26,11 +26,15 @@ const splitAtBlanks = piece => {
     .filter(Boolean);
 };
 
-const isWrittenOn = (blank, piece) =>
-  (piece.font !== blank.font || piece.order > blank.order + 1) &&
+// An answer is added to the page after its blank, and is no label.
+const isAnswerTo = (blank, piece) =>
+  piece.order > blank.order + (piece.font === blank.font ? 1 : 0) &&
+  !piece.text.endsWith(':') &&
   areLevel(piece, blank) &&
-  piece.left > blank.left - piece.size / 2 &&
   (piece.left + piece.right) / 2 < blank.right - piece.size;
+
+// An answer may begin a little before its blank.
+const startOf = piece => piece.left - (isBlank(piece) ? piece.size / 2 : 0);
 
 /**
  * Makes each run of underscores a piece, so that its place is known. Where an
@@ -43,27 +47,23 @@ export const resolveBlanks = (whole, laneHeight) => {
   const pieces = whole.flatMap(piece =>
     piece.text.includes('___') ? splitAtBlanks(piece) : piece,
   );
-  const laneOf = piece => Math.round(middleOf(piece) / laneHeight);
-  const lanes = new Map(
-    groupBy(
-      pieces.filter(piece => !isBlank(piece)),
-      laneOf,
-    ).map(own => [laneOf(own[0]), own]),
-  );
-  const used = new Set();
-  pieces.filter(isBlank).forEach(blank => {
-    const lane = laneOf(blank);
-    const answers = [lane - 1, lane, lane + 1]
-      .flatMap(at => lanes.get(at) ?? [])
-      // An answer is added to the page after the blank, and ends no label.
-      .filter(piece => piece.order > blank.order && !piece.text.endsWith(':'))
-      .filter(piece => !used.has(piece) && isWrittenOn(blank, piece))
-      .sort((one, other) => one.left - other.left);
-    if (answers.length) {
-      answers.forEach(answer => used.add(answer));
-      blank.text = answers.map(answer => answer.text).join(' ');
+  const latestIn = new Map();
+  return pieces
+    .map(piece => ({piece, start: startOf(piece)}))
+    .sort((one, other) => one.start - other.start)
+    .map(({piece}) => piece)
+    .filter(piece => {
+      const lane = Math.round(middleOf(piece) / laneHeight);
+      if (isBlank(piece)) {
+        [lane - 1, lane, lane + 1].forEach(at => latestIn.set(at, piece));
+        return true;
+      }
+      const blank = latestIn.get(lane);
+      if (!blank || !isAnswerTo(blank, piece)) {
+        return true;
+      }
+      blank.text = isBlank(blank) ? piece.text : `${blank.text} ${piece.text}`;
       blank.isWord = true;
-    }
-  });
-  return pieces.filter(piece => !used.has(piece));
+      return false;
+    });
 };
