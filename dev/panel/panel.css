@@ -81,7 +81,9 @@ body > dialog {
     top: 0;
     left: 50%;
     translate: -50%;
-    filter: drop-shadow(0 2px 6px #0b1f2e44);
+  }
+  #panel form {
+    box-shadow: 0 2px 12px #0b1f2e44;
   }
   #panel summary {
     display: block;

@@ -9,6 +9,8 @@ import chevronDown from './chevron-down.svg';
 import chevronLeft from './chevron-left.svg';
 import chevronRight from './chevron-right.svg';
 import chevronUp from './chevron-up.svg';
+import circleCheck from './circle-check.svg';
+import circle from './circle.svg';
 import clipboardPaste from './clipboard-paste.svg';
 import creditCard from './credit-card.svg';
 import download from './download.svg';
@@ -70,6 +72,8 @@ export default {
   chevronLeft,
   chevronRight,
   chevronUp,
+  circleCheck,
+  circle,
   clipboardPaste,
   creditCard,
   download,

@@ -18,6 +18,7 @@ const ListRow = ({
   hint,
   color = 'ink',
   badge,
+  endIcon,
   action,
   ...props
 }) => {
@@ -39,6 +40,7 @@ const ListRow = ({
           {largeText && <Row>{badge}</Row>}
         </Column>
         {!largeText && badge}
+        {endIcon && <Icon name={endIcon} color={colors[color]} />}
       </Touch>
       {action}
     </Row>

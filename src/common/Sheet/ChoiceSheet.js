@@ -1,5 +1,3 @@
-import {colors} from 'theme';
-import Icon from '../Icon/Icon';
 import MenuSheet from './MenuSheet';
 
 /** Each of `choices` is {value, label, badge}. */
@@ -14,7 +12,8 @@ const ChoiceSheet = ({choices, value: current, onChoose, ...props}) => (
         role: 'radio',
         'aria-checked': chosen,
         color: chosen ? 'accent' : 'ink',
-        badge: chosen ? <Icon name="check" color={colors.accent} /> : badge,
+        badge: !chosen && badge,
+        endIcon: chosen && 'check',
         onPress: () => !chosen && onChoose(value),
       };
     })}

@@ -53,6 +53,7 @@ const Sheet = ({title, lead, badge, footer, onClose, children}) => {
           />
         </Row>
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           style={styles.scroller}
           contentContainerStyle={styles.body}>

@@ -4,18 +4,15 @@ import Card from 'common/Card/Card';
 import List from 'common/Card/List';
 import ListRow from 'common/Card/ListRow';
 import Section from 'common/Card/Section';
-import Icon from 'common/Icon/Icon';
 import {Column} from 'common/Layout/Layout';
 import {Note} from 'common/Typography/Typography';
 import strings from 'localization';
 import {formatSize, joinFacts} from 'localization/formats';
-import {colors} from 'theme';
 import {kindsProvedBy, proofHint, proofRow} from '../MissingItem/proofDisplay';
 import {signatureState} from './signatureState';
 import styles from './styles';
 
 const words = strings.proofs;
-const CHEVRON = <Icon name="chevronRight" color={colors.quiet} />;
 
 const Rows = ({empty, children}) =>
   children.length ? (
@@ -54,7 +51,7 @@ const OnTheForm = ({form, go}) => {
               {...row}
               tone={open ? 'attention' : 'accent'}
               label={strings.readiness[name]}
-              badge={CHEVRON}
+              endIcon="chevronRight"
               onPress={() => go.sheet(name)}
             />
           ))}

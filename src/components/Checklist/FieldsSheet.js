@@ -45,6 +45,8 @@ const PageFields = ({page, fields, children}) => {
             key={field.key}
             role="checkbox"
             aria-checked={isFine(field)}
+            icon={isFine(field) ? 'circleCheck' : 'circle'}
+            color={isFine(field) ? 'accent' : 'ink'}
             label={field.label || words.unnamedField}
             badge={isFine(field) && <Chip tone="accent" label={words.fine} />}
             onPress={() => toggle([field])}

@@ -8,6 +8,8 @@ import strings from 'localization';
 import {loadPageText} from 'store/actions';
 import {isFlagged} from '../Pages/pageStates';
 
+const withShortBlanks = text => text.replace(/([_.…])\1{6,}/g, '______');
+
 const Words = ({pageId}) => {
   const {ok, value, error, retry} = useQuery(loadPageText, pageId, {
     live: true,
@@ -16,7 +18,7 @@ const Words = ({pageId}) => {
     return <Waiting error={error} onRetry={retry} />;
   }
   return value ? (
-    <Body selectable>{value}</Body>
+    <Body selectable>{withShortBlanks(value)}</Body>
   ) : (
     <Note>{strings.pages.noText}</Note>
   );

@@ -5,16 +5,17 @@ import strings from 'localization';
 import {gatherPages} from 'store/actions';
 import SourceTiles from '../Sources/SourceTiles';
 
-const FirstRun = () => {
+const FirstRun = ({children}) => {
   const gather = useRequest(gatherPages, {quiet: true});
   return (
-    <Column>
+    <Column gap={4}>
       <EmptyState
         icon="leaf"
         title={strings.library.empty}
         text={strings.library.emptyHint}
       />
       <SourceTiles onChoose={gather.run} />
+      {children}
     </Column>
   );
 };

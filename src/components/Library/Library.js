@@ -26,11 +26,11 @@ const Library = ({onSearch, onSettings}) => {
   const loadMore = () => dispatch(showMoreCards());
 
   const inHeader = rail && !largeText;
-  const addButton = (
+  const addButton = style => (
     <Button
       icon="plus"
       label={strings.library.addForm}
-      style={inHeader ? styles.headerAdd : styles.floatingAdd}
+      style={style}
       onPress={() => dispatch(openImport())}
     />
   );
@@ -43,7 +43,7 @@ const Library = ({onSearch, onSettings}) => {
   return (
     <Column grow>
       <TopBar title={strings.library.title}>
-        {inHeader && addButton}
+        {inHeader && addButton(styles.headerAdd)}
         {onSettings && (
           <IconButton
             icon="settings"
@@ -60,7 +60,7 @@ const Library = ({onSearch, onSettings}) => {
       />
       <GroupTabs group={group} counts={counts} />
       <FlatList
-        key={group}
+        key={noForms || group}
         data={cards ?? []}
         extraData={paneFormId}
         contentContainerStyle={styles.cards}
@@ -71,10 +71,12 @@ const Library = ({onSearch, onSettings}) => {
             onOpen={openForm}
           />
         )}
-        ListEmptyComponent={noForms ? <FirstRun /> : emptyGroup}
+        ListEmptyComponent={
+          noForms ? <FirstRun>{!inHeader && addButton()}</FirstRun> : emptyGroup
+        }
         onEndReached={loadMore}
       />
-      {!inHeader && addButton}
+      {!inHeader && counts && !noForms && addButton(styles.floatingAdd)}
     </Column>
   );
 };

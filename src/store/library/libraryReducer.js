@@ -15,6 +15,7 @@ const initial = {
   limit: CARDS_AT_A_TIME,
   counts: null,
   cards: null,
+  empty: false,
   error: null,
   paneFormId: null,
 };
@@ -23,6 +24,13 @@ const inGroup = (state, group) =>
   group === state.group
     ? state
     : {...state, group, limit: CARDS_AT_A_TIME, cards: null};
+
+// Every form is in some group, so no counts means no forms.
+const loaded = (state, {counts, cards}) => {
+  const empty = !Object.values(counts).some(Boolean);
+  const paneFormId = empty ? null : state.paneFormId ?? cards[0]?.id;
+  return {...state, counts, cards, empty, paneFormId, error: null};
+};
 
 export default (state = initial, {type, payload, meta}) => {
   switch (type) {
@@ -36,9 +44,7 @@ export default (state = initial, {type, payload, meta}) => {
         ? {...state, limit: state.limit + CARDS_AT_A_TIME}
         : state;
     case loadLibrary.success.type:
-      return meta.group === state.group
-        ? {...state, ...payload, error: null}
-        : state;
+      return meta.group === state.group ? loaded(state, payload) : state;
     case loadLibrary.error.type:
       return {...state, error: payload};
     case showInPane.type:

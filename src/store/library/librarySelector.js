@@ -1,8 +1,5 @@
 export const selectLibrary = state => state.library;
 
-/** Every form is in some group, so no counts means no forms. */
-export const selectLibraryIsEmpty = ({library: {counts}}) =>
-  counts !== null && !Object.values(counts).some(Boolean);
+export const selectLibraryIsEmpty = state => state.library.empty;
 
-export const selectPaneFormId = state =>
-  selectLibraryIsEmpty(state) ? null : state.library.paneFormId;
+export const selectPaneFormId = state => state.library.paneFormId;
