@@ -65,16 +65,13 @@ test.each([
     const reading = await read(
       ({pdf, page, write}) => {
         write(SENTENCE, 60, 208);
-        pdf
-          .getForm()
-          .createTextField('name')
-          .addToPage(page, {
-            x: 300,
-            y: 320,
-            width: 120,
-            height: 80,
-            borderWidth: 0,
-          });
+        pdf.getForm().createTextField('name').addToPage(page, {
+          x: 300,
+          y: 320,
+          width: 120,
+          height: 80,
+          borderWidth: 0,
+        });
         page.setRotation(degrees(rotation));
       },
       {turn},
