@@ -1,0 +1,76 @@
+import {PDFJS_OPTIONS} from 'services/pdf/document';
+import {fullEdgeOf} from 'services/pictures/sizes';
+import {getDocument} from 'unpdf/pdfjs';
+import {pick, scannedPdf} from './inputs';
+import {started} from './services';
+import {medians, timed} from './timing.mjs';
+
+const throughApp = async bytes => {
+  const {forms, reading} = await started;
+  let formId;
+  const details = await timed(async () => (formId = await pick(bytes)));
+  const verdict = details + (await timed(reading.wake));
+  await forms.remove(formId);
+  return {details, verdict};
+};
+
+const readBare = async (bytes, afterPage) => {
+  const task = getDocument({...PDFJS_OPTIONS, data: bytes.slice()});
+  const pdf = await task.promise;
+  for (let number = 1; number <= pdf.numPages; number++) {
+    const page = await pdf.getPage(number);
+    await page.getTextContent();
+    await page.getAnnotations();
+    page.cleanup();
+    afterPage?.();
+  }
+  await task.destroy();
+};
+
+export const timeTextPdf = bytes =>
+  medians(5, async () => ({
+    ...(await throughApp(bytes)),
+    bare: await timed(() => readBare(bytes)),
+  }));
+
+export const timeScan = async pageCount => {
+  const {files, pdfRenderer, recognizer} = await started;
+  const bytes = await scannedPdf(pageCount);
+  const path = `${files.cacheDir}/scan-${pageCount}`;
+  const longEdge = fullEdgeOf({width: 595, height: 842});
+  await files.write(path, bytes);
+
+  return medians(3, async () => ({
+    ...(await throughApp(bytes)),
+    bare: await timed(async () => {
+      for (let index = 0; index < pageCount; index++) {
+        const picture = await pdfRenderer.render(path, index, {longEdge});
+        await recognizer.recognize(picture.path);
+      }
+    }),
+  }));
+};
+
+/** The most JavaScript memory in use, taken after a collection at every tenth page. */
+const peakOf = async work => {
+  let [pages, peak] = [0, 0];
+  await work(() => {
+    if (++pages % 10 === 0) {
+      window.gc();
+      peak = Math.max(peak, performance.memory.usedJSHeapSize / 2 ** 20);
+    }
+  });
+  return peak;
+};
+
+export const peakMemory = async bytes => {
+  const {events} = await started;
+  return {
+    bare: await peakOf(afterPage => readBare(bytes, afterPage)),
+    app: await peakOf(async afterPage => {
+      events.on('changed', afterPage);
+      await throughApp(bytes);
+      events.off('changed', afterPage);
+    }),
+  };
+};
