@@ -104,6 +104,15 @@ test.each([
   expect(read(row)).toEqual(lines);
 });
 
+test('a recognized word whose frame is far too wide stays in its line', () => {
+  const runs = runsOf(['In order to avoid delays']).map(run => ({
+    ...run,
+    isWord: true,
+  }));
+  Object.assign(runs[1], {x: runs[1].x + 10, length: runs[1].length + 20});
+  expect(textsOf(runs)).toEqual(['In order to avoid delays']);
+});
+
 test('words in a right-to-left script are joined from the right', () => {
   expect(read('זהות תעודת צילום')).toEqual(['צילום תעודת זהות']);
 });

@@ -68,8 +68,10 @@ const continues = (before, after) => {
     Math.abs(after.order - before.order) <= 1 &&
     (gap < WORD_GAP || !ONLY_MARKER.test(after.text));
   const ratio = before.size / after.size;
+  // A recognizer's frame for a word can reach well into the next one.
+  const overlap = after.isWord ? Infinity : 1;
   return inFlow
-    ? gap > -1 && gap < FLOW_GAP && ratio < 3 && ratio > 1 / 3
+    ? gap > -overlap && gap < FLOW_GAP && ratio < 3 && ratio > 1 / 3
     : gap > -0.5 && gap < WORD_GAP && ratio < 2 && ratio > 1 / 2;
 };
 

@@ -13,15 +13,16 @@ const GOES_ON = /^[a-zà-ÿ(]/;
 const wrapsInto = (upper, lower) => {
   const size = Math.min(upper.size, lower.size);
   const gap = (lower.top - upper.bottom) / size;
+  const goesOn = GOES_ON.test(lower.text);
   if (
     gap < -0.6 ||
-    Math.max(upper.size, lower.size) > 1.4 * size ||
+    Math.max(upper.size, lower.size) > (goesOn ? 2 : 1.4) * size ||
     ENDS_FIELD.test(upper.text.slice(-1)) ||
     startsListItem(lower.text)
   ) {
     return false;
   }
-  return GOES_ON.test(lower.text)
+  return goesOn
     ? gap < LOOSE_LINE_GAP
     : gap < LINE_GAP &&
         upper.right - upper.left >

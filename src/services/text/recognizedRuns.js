@@ -2,7 +2,7 @@ import {quantile, radiansOf} from './geometry';
 import {cleanText} from './symbols';
 
 const DRAWN_BOX = /^(?:\[[[JIl1_]?\]?|L[J\]])$/;
-const FOLLOWS_I = /^[a-z]+,?$/;
+const FOLLOWS_I = /^[a-z]/;
 
 // Recognizers spell a tick box in brackets, and a table's border like the word I.
 const mend = (text, next) => {
