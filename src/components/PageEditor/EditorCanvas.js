@@ -80,6 +80,9 @@ const EditorCanvas = ({editor, signing, zoom, controls}) => {
         </>
       }>
       <Paper paper={paper} marks={marks.filter(({id}) => id !== selected?.id)}>
+        {paper.tickBoxes.map((box, at) => (
+          <Area key={at} box={box} size={size} style={styles.tickBox} />
+        ))}
         {fields
           .filter(field => field.open && !isSigned(field.blank, marks))
           .map(field => (

@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {colors, fonts, radii, sizes} from 'theme';
 
 const HANDLE = 14;
-// Over white paper these give the attention tint, and the print shows through.
+// Over white paper this gives the attention tint, and the print shows through.
 const FIELD_TINT = '#F2A124';
 
 const centredBar = {width: '100%', alignSelf: 'center', minHeight: 74};
@@ -28,6 +28,7 @@ export default StyleSheet.create({
   },
   field: {backgroundColor: FIELD_TINT, opacity: 0.18},
   thisField: {backgroundColor: FIELD_TINT, opacity: 0.36},
+  tickBox: {backgroundColor: colors.accent, opacity: 0.18},
   frame: {position: 'absolute', inset: 0, borderColor: colors.accent},
   handle: {
     position: 'absolute',

@@ -1,5 +1,5 @@
 import {frameOf, longEdgeOf} from './frames';
-import {wrap} from './lettering';
+import {LINE_HEIGHT, wrap} from './lettering';
 import {scaleStrokes} from './strokes';
 
 export const TICK = '✓';
@@ -27,6 +27,19 @@ export const MARKER = {color: '#FFD21F', opacity: 0.35};
 export const opacityOf = ({type}) =>
   type === 'highlight' ? MARKER.opacity : 1;
 
+// A retaken page has other proportions, and so have its boxes. Text then gets a
+// little smaller rather than break onto a line that the user never saw.
+const linesIn = ({width, height}, text, fullSize) => {
+  const room = Math.max(1, Math.round(height / (fullSize * LINE_HEIGHT)));
+  let size = fullSize;
+  let lines = wrap(text, width / size);
+  while (lines.length > room && size > fullSize / 2) {
+    size *= 0.98;
+    lines = wrap(text, width / size);
+  }
+  return {lines, size};
+};
+
 /**
  * What to draw for a mark, in the page's units: its frame, and in it either
  * `lines` of text or `strokes`. `size` is the font size or the stroke's width.
@@ -36,7 +49,7 @@ export const lookOf = (mark, page) => {
   const size = mark.size * longEdgeOf(page);
   const look = {...frame, size, color: mark.color, opacity: opacityOf(mark)};
   if (isWriting(mark)) {
-    return {...look, lines: wrap(mark.text, frame.width / size)};
+    return {...look, ...linesIn(frame, mark.text, size)};
   }
   return isTick(mark)
     ? {...look, size: size / 8, strokes: scaleStrokes(TICK_STROKES, frame)}
