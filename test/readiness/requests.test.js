@@ -195,6 +195,7 @@ table('spare sheets, later stages and small print', [
 
 table('slips of OCR', [
   ['Yes, | agree to my son taking part.', 'guardian'],
+  ['Please send:\n7.1D card', 'id papers'],
   ['Attach your photo lD.', 'id papers'],
   ['Aitach the recelpt.', 'receipt papers'],
   ['Send proof of payrnent.', 'payment papers'],
