@@ -176,6 +176,16 @@ test('proofs follow the form if wished: PDFs, pictures and locked PDFs', async (
   ]);
 });
 
+test('the copy with proofs never takes the place of the one without', async () => {
+  const form = await app.addForm(pdfFile('claim.pdf', CLAIM));
+  app.willPick(photoFile());
+  await app.proofs.attach({formId: form.id}, 'files');
+  const alone = await app.pdfExport.prepare(form.id);
+  const full = await app.pdfExport.prepare(form.id, {withProofs: true});
+  expect(full.size).toBeGreaterThan(alone.size);
+  expect(await app.files.size(alone.path)).toBe(alone.size);
+});
+
 test('the copy is named after the form, measured, and deleted with it', async () => {
   const form = await withNote(app.addForm(pdfFile('dental claim.pdf', CLAIM)));
   const {path, size} = await app.pdfExport.prepare(form.id);

@@ -8,6 +8,8 @@ import styles from './styles';
 import useZoomGestures from './useZoomGestures';
 
 const NONE = [];
+// In a lower viewport, the controls would cover what is being looked at.
+const ROOM_FOR_CONTROLS = 100;
 
 /**
  * Shows its children through a `useZoom` view. All touches go to the viewport,
@@ -57,7 +59,9 @@ const ZoomStage = ({
         </View>
       </GestureDetector>
       {stage && overlay}
-      {stage && <View style={styles.controls}>{controls}</View>}
+      {stage?.viewport.height > ROOM_FOR_CONTROLS && (
+        <View style={styles.controls}>{controls}</View>
+      )}
     </View>
   );
 };

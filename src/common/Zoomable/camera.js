@@ -8,6 +8,7 @@ const FOOT = 68;
 const COMFORTABLE_WIDTH = 860;
 const LARGEST_EDGE = 4200;
 const BREATHING_ROOM = 20;
+const WORTH_ZOOMING = 1.35;
 
 const rangeAlong = (length, room, end) => {
   'worklet';
@@ -84,7 +85,8 @@ export const showing = (stage, from, {boxes, scale: wanted, uncut}) => {
   const limit = uncut
     ? (viewport.width - 2 * BREATHING_ROOM) / (widest * content.width)
     : Infinity;
-  const factor = Math.max(1, Math.min(wanted ?? 0, limit) / from.scale);
+  const gain = Math.min(wanted ?? 0, limit) / from.scale;
+  const factor = gain < WORTH_ZOOMING ? 1 : gain;
   const view = zoomedAt(stage, from, factor, {
     x: from.x + boxes[0].x * content.width * from.scale,
     y: 0,
@@ -95,7 +97,7 @@ export const showing = (stage, from, {boxes, scale: wanted, uncut}) => {
   for (const box of boxes) {
     x = shiftToShow(x, box.x * width, box.w * width, viewport.width);
     const show = top => shiftToShow(top, box.y * height, box.h * height, room);
-    const centres = wanted && (factor > 1.01 || show(y) !== y);
+    const centres = wanted && (factor > 1 || show(y) !== y);
     y = show(centres ? room / 2 - (box.y + box.h / 2) * height : y);
   }
   return withinLimits(stage, {x, y, scale: view.scale});

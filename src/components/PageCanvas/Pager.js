@@ -25,7 +25,7 @@ const Pager = ({pages, at, onOpen}) => {
       <Floating>
         {step('chevronLeft', strings.pages.previous, pages[at - 1])}
         <Touch
-          aria-label={strings.editor.goToPage}
+          aria-label={strings.editor.pageButton(at + 1)}
           style={styles.pageNumber}
           onPress={() => setChoosing(true)}>
           <Label maxFontSizeMultiplier={1.3}>{at + 1}</Label>

@@ -43,6 +43,7 @@ export default {
     highlight: 'Highlight',
     signature: 'Your signature',
   },
+  pageButton: page => `Page ${page}. Go to a page`,
   goToPage: 'Go to a page',
   discardTitle: 'Leave without saving?',
   discardMessage: 'The changes that you just made won’t be kept.',

@@ -48,7 +48,8 @@ export const createPdfExport = tools => {
   const prepare = async (formId, options) => {
     const {title, pages, bytes, unprintable} = await make(formId, options);
     // Among the pictures of its first page, the copy is deleted with the form.
-    const folder = `${storage.previewsOf(pages[0].sourcePath)}/copy`;
+    const kind = options?.withProofs ? 'with-proofs' : 'alone';
+    const folder = `${storage.previewsOf(pages[0].sourcePath)}/${kind}`;
     const name = `${safeFileName(title)}.pdf`;
     const path = `${folder}/${name}`;
     await storage.writing(async () => {
@@ -66,12 +67,16 @@ export const createPdfExport = tools => {
       lock.runExclusive(async () => (await make(formId, options)).bytes),
 
     /**
-     * Writes that PDF for `share`, in place of the form's last one. `unprintable`
+     * Writes that PDF for `share`, in place of the last one like it. `unprintable`
      * lists each {page, text} with letters that could not be drawn.
      */
     prepare: (formId, options) =>
       lock.runExclusive(() => prepare(formId, options)),
 
-    share: path => sharer.share(path, PDF),
+    share: async path => {
+      // The file may be on its way to being written afresh.
+      await lock.waitForUnlock();
+      await sharer.share(path, PDF);
+    },
   };
 };
