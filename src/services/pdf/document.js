@@ -9,8 +9,8 @@ import {runsOf} from './runs';
 import {readTextContent} from './textContent';
 import {widgetsOf} from './widgets';
 
-// To mend a file PDF.js asks for all of it, which is too much to search.
-const LARGEST_SEARCH = 512 * 1024;
+const SMALL_CHUNK = 8 * 1024;
+const LARGE_CHUNK = 512 * 1024;
 // With fewer bytes to a page, a file has no room for words drawn as outlines.
 const LIGHT_PAGE_BYTES = 4096;
 const NO_ARTWORK = {imageShare: 0, pathSize: 0};
@@ -18,8 +18,6 @@ const ASKS_FOR_READER = /adobe|acrobat|please wait/i;
 
 // PDF.js only reads here: it draws nothing, fetches nothing and decodes no image.
 export const PDFJS_OPTIONS = {
-  // Opening reads a chunk for each page, and in a scan the rest of it is pixels.
-  rangeChunkSize: 8192,
   disableAutoFetch: true,
   disableStream: true,
   disableFontFace: true,
@@ -31,6 +29,11 @@ export const PDFJS_OPTIONS = {
   maxImageSize: 0,
   verbosity: 0,
 };
+
+// A small file is quickest in a few reads. Opening a large one reads a chunk for
+// each page, and in a scan the rest of that chunk is pixels.
+const chunkSizeFor = size =>
+  size <= 2 * LARGE_CHUNK ? LARGE_CHUNK : SMALL_CHUNK;
 
 const refuse = cause => {
   const locked = cause?.name === 'PasswordException';
@@ -57,8 +60,9 @@ export const openDocument = async (files, path) => {
   const mayHaveArtwork = () =>
     imageSeen || size > LIGHT_PAGE_BYTES * (pdf?.numPages ?? MAX_PAGES);
   const notice = bytes => {
+    // To mend a file PDF.js asks for all of it, which can be too much to search.
     flaggedAsXfa ||=
-      !pdf && bytes.length <= LARGEST_SEARCH && asksForRendering(bytes);
+      !pdf && bytes.length <= LARGE_CHUNK && asksForRendering(bytes);
     imageSeen ||= !mayHaveArtwork() && declaresImage(bytes);
   };
 
@@ -90,7 +94,11 @@ export const openDocument = async (files, path) => {
       })
       .catch(fail);
   };
-  const task = getDocument({...PDFJS_OPTIONS, range});
+  const task = getDocument({
+    ...PDFJS_OPTIONS,
+    range,
+    rangeChunkSize: chunkSizeFor(size),
+  });
   const close = () => {
     fail(new Error('The PDF was closed'));
     task.destroy().catch(() => {});
