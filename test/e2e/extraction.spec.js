@@ -100,6 +100,7 @@ test('reads each kind of image that phones open', async ({app}) => {
     'line.gif',
     'line.bmp',
     'line-cmyk.jpg',
+    'line-mirrored.jpg',
     'line-progressive.jpg',
   ];
   await app.addForm(

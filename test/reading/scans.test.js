@@ -68,6 +68,28 @@ describe('a PDF page goes to OCR', () => {
     });
   });
 
+  test('where a middling confidence still counts', async () => {
+    app.recognizer.willRead(picture => ({
+      lines: linesOf(PRINTED, picture, 0.5),
+    }));
+    expect(await readPdf(scanWith(STAMP))).toMatchObject({
+      text: `${PRINTED}\n${STAMP}`,
+      confidence: 0.5,
+      turn: 0,
+    });
+  });
+
+  test.each([0.05, 18])(
+    'when it is a stamped scan at %f times the usual size',
+    async scale => {
+      const {text} = await readPdf(async pens => {
+        await scanWith(STAMP)(pens);
+        pens.page.scale(scale, scale);
+      });
+      expect(text).toBe(`${PRINTED}\n${STAMP}`);
+    },
+  );
+
   test('where typed words win over what OCR makes of them', async () => {
     app.recognizer.willRead(`Ade Lovelaee\n${PRINTED}`);
     const {text} = await readPdf(async ({scan, write}) => {

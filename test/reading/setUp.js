@@ -1,3 +1,5 @@
+// Compiling PDF.js takes up to a minute once, which must not count against a test.
+import 'services/pdf/document';
 import {createInspector} from 'services/inspecting';
 import {createPdfs} from 'services/pdf';
 import {createPagePictures} from 'services/pictures';

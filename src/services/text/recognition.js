@@ -3,7 +3,9 @@ import {lengthOf, sumOf} from './geometry';
 import {uprightTurnOf} from './layout';
 import {runsOfRecognized} from './recognizedRuns';
 
-const SURE = 0.6;
+// iOS rates many lines that it read rightly at exactly 0.5.
+const SURE = 0.5;
+const GOOD_READ = 0.6;
 const FEWEST_CHARACTERS = 20;
 // Another turn must read this many times as much, so that noise turns no page.
 const CLEARLY_BETTER = 1.5;
@@ -17,7 +19,7 @@ const sureLengthOf = runs =>
 
 export const hasSureText = runs => sureLengthOf(runs) >= FEWEST_CHARACTERS;
 
-const isGoodRead = runs => hasSureText(runs) && confidenceOf(runs) >= SURE;
+const isGoodRead = runs => hasSureText(runs) && confidenceOf(runs) >= GOOD_READ;
 
 const turnBack = (run, turned, turn, picture) => {
   const {x, y} = turnBox(
