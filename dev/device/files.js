@@ -23,10 +23,10 @@ const ifMissing = value => error => {
   return value;
 };
 
-const blob = path =>
-  inFolder(path, async (folder, name) =>
-    (await folder.getFileHandle(name)).getFile(),
-  );
+const fileAt = path =>
+  inFolder(path, (folder, name) => folder.getFileHandle(name));
+
+const blob = async path => (await fileAt(path)).getFile();
 
 const write = (path, content, keepExistingData = false) =>
   inFolder(path, async (folder, name) => {
@@ -56,7 +56,10 @@ export const files = {
   append: (path, bytes) => write(path, bytes, true),
   copy,
   remove,
-  move: (from, to) => copy(from, to).then(() => remove(from)),
+  move: (from, to) =>
+    inFolder(to, async (folder, name) =>
+      (await fileAt(from)).move(folder, name),
+    ),
   size: async path => (await blob(path)).size,
   exists: path =>
     blob(path).then(

@@ -22,7 +22,7 @@ const readBare = async (bytes, afterPage) => {
     await page.getTextContent();
     await page.getAnnotations();
     page.cleanup();
-    afterPage?.();
+    afterPage?.(number);
   }
   await task.destroy();
 };
@@ -51,14 +51,12 @@ export const timeScan = async pageCount => {
   }));
 };
 
-/** The most JavaScript memory in use, taken after a collection at every tenth page. */
+/** The most JavaScript memory in use at any call of `sample`, each after a collection. */
 const peakOf = async work => {
-  let [pages, peak] = [0, 0];
+  let peak = 0;
   await work(() => {
-    if (++pages % 10 === 0) {
-      window.gc();
-      peak = Math.max(peak, performance.memory.usedJSHeapSize / 2 ** 20);
-    }
+    window.gc();
+    peak = Math.max(peak, performance.memory.usedJSHeapSize / 2 ** 20);
   });
   return peak;
 };
@@ -66,11 +64,13 @@ const peakOf = async work => {
 export const peakMemory = async bytes => {
   const {events} = await started;
   return {
-    bare: await peakOf(afterPage => readBare(bytes, afterPage)),
-    app: await peakOf(async afterPage => {
-      events.on('changed', afterPage);
+    bare: await peakOf(sample =>
+      readBare(bytes, number => number % 10 === 0 && sample()),
+    ),
+    app: await peakOf(async sample => {
+      events.on('changed', sample);
       await throughApp(bytes);
-      events.off('changed', afterPage);
+      events.off('changed', sample);
     }),
   };
 };

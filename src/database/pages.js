@@ -23,19 +23,23 @@ export const pageQueries = connection => {
       ),
     textOf: async id =>
       (await select('WHERE id = ?', [id], ['ocrText']))[0]?.ocrText,
-    /** The first unread page of the form that the user touched last. */
-    nextUnread: async () => {
-      const [page] = await select(
+    withIds: ids =>
+      select(
+        'WHERE id IN (SELECT value FROM json_each(?))',
+        [JSON.stringify(ids)],
+        light,
+      ),
+    /** The unread pages of the form that the user touched last, among those that have any. */
+    nextUnread: () =>
+      select(
         `WHERE readState = 'pending' AND formId = (
           SELECT id FROM Form
           WHERE id IN (SELECT formId FROM Page WHERE readState = 'pending')
           ORDER BY +updatedAt DESC, serial LIMIT 1)
-        ORDER BY "index" LIMIT 1`,
+        ORDER BY "index"`,
         [],
         light,
-      );
-      return page ?? null;
-    },
+      ),
   };
 };
 

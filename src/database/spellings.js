@@ -35,6 +35,12 @@ const replacing = pairs => expression =>
     expression,
   );
 
-/** Each wraps an SQL expression for text in its replacements. */
-export const plainLetters = replacing(LETTERS);
-export const plainTyping = replacing(TYPED);
+/** Wraps an SQL expression for typed text in its replacements. */
+export const plainTyping = replacing([...TYPED, ...LETTERS]);
+
+const letters = LETTERS.map(([letter]) => letter).sort();
+const SOME_LETTER = `'*[${letters[0]}-${letters[letters.length - 1]}]*'`;
+
+/** The same for page text. Most pages have none of the letters, and take one pass. */
+export const plainReading = text =>
+  `iif(${text} GLOB ${SOME_LETTER}, ${replacing(LETTERS)(text)}, ${text})`;

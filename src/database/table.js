@@ -66,6 +66,16 @@ export const defineTable = (
           params,
         };
       },
+      /** Rows that have the same columns, as one statement. */
+      insertAll: list => {
+        const [given] = valuesOf(list[0]);
+        const slots = given.map((_, at) => `value ->> ${at}`).join(', ');
+        return {
+          sql: `INSERT INTO ${table} (${quoted(given)})
+            SELECT ${slots} FROM json_each(?)`,
+          params: [JSON.stringify(list.map(row => valuesOf(row)[1]))],
+        };
+      },
       update: (id, changes) => {
         const [given, params] = valuesOf(changes);
         const slots = given.map(column => `"${column}" = ?`).join(', ');
@@ -75,6 +85,10 @@ export const defineTable = (
         };
       },
       remove: id => ({sql: `DELETE FROM ${table} WHERE id = ?`, params: [id]}),
+      removeAll: list => ({
+        sql: `DELETE FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`,
+        params: [JSON.stringify(list.map(({id}) => id))],
+      }),
     },
   };
 };

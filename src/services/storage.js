@@ -51,8 +51,10 @@ export const createStorage = ({files, db}) => {
     }
   };
 
-  const place = ({path, from, bytes}) =>
-    from ? files.copy(from, locate(path)) : files.write(locate(path), bytes);
+  const place = ({path, from, move, bytes}) =>
+    from
+      ? files[move ? 'move' : 'copy'](from, locate(path))
+      : files.write(locate(path), bytes);
 
   return {
     locate,
@@ -69,7 +71,7 @@ export const createStorage = ({files, db}) => {
     },
 
     /**
-     * Stores `added` files ({path, from} or {path, bytes}) and `statements` as
+     * Stores `added` files ({path, from, move} or {path, bytes}) and `statements` as
      * one, then removes those `obsolete` paths that no row names any more.
      */
     commit: ({added = [], statements, obsolete = []}) =>

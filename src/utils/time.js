@@ -7,3 +7,16 @@ export const toDay = date => dayjs(date).format('YYYY-MM-DD');
 
 /** Lets touches and drawing through in the middle of long work. */
 export const breathe = () => new Promise(resolve => setTimeout(resolve, 0));
+
+const LONGEST_HOLD_MS = 32;
+
+/** For a loop of steps that may be short: the `pause` it gives breathes once two frames have passed. */
+export const createPacer = () => {
+  let heldSince = Date.now();
+  return async () => {
+    if (Date.now() - heldSince > LONGEST_HOLD_MS) {
+      await breathe();
+      heldSince = Date.now();
+    }
+  };
+};

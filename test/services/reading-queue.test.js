@@ -31,6 +31,7 @@ test('a killed app resumes at the next unread page', async () => {
   app.recognizer.willRead(CLAIM, reading);
   const formId = await startImport(...PHOTOS);
   await reached;
+  await app.formChanges.exclusively(() => {});
   expect(await statesOf(formId)).toEqual(['read', 'pending', 'pending']);
   expect(await app.forms.load(formId)).toMatchObject({
     ocrState: 'running',

@@ -1,5 +1,5 @@
 // A released migration never changes: add the next number instead.
-import {plainLetters, plainTyping} from '../spellings';
+import {plainReading, plainTyping} from '../spellings';
 
 const tables = [
   `CREATE TABLE Category (
@@ -191,12 +191,12 @@ const tallies = [
 const unindex = `
   DELETE FROM HeadingIndex WHERE rowid = old.serial;
   DELETE FROM SearchIndex WHERE rowid = old.serial;`;
-const heading = column => plainLetters(plainTyping(`new.${column}`));
-const body = plainLetters(
-  `concat_ws(char(10), ${plainTyping(
-    'concat_ws(char(10), new.title, new.issuer, new.category, new.notes)',
-  )}, group_concat(ocrText, char(10) ORDER BY "index"))`,
+const heading = column => plainTyping(`new.${column}`);
+const details = plainTyping(
+  'concat_ws(char(10), new.title, new.issuer, new.category, new.notes)',
 );
+const body = `concat_ws(char(10), ${details},
+  group_concat(${plainReading('ocrText')}, char(10) ORDER BY "index"))`;
 const index = `
   INSERT INTO HeadingIndex (rowid, title, issuer)
   VALUES (new.serial, ${heading('title')}, ${heading('issuer')});

@@ -8,6 +8,7 @@ export const eraseAll = async ({
   storage,
   staging,
   formChanges,
+  reading,
   events,
 }) => {
   await staging.handOver(() =>
@@ -18,6 +19,7 @@ export const eraseAll = async ({
     }),
   );
   events.emit('changed');
+  reading.wake();
   try {
     await storage.sweep();
     await files.clearTemporary();

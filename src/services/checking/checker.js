@@ -1,17 +1,21 @@
 import {v4 as uuid} from 'uuid';
 import {assessForm, RULES_VERSION} from 'readiness';
-import {breathe} from 'utils/time';
-import {findingsOf, needsStudy} from './findings';
+import {createPacer} from 'utils/time';
+import {asShown, needsStudy, study} from './findings';
 
 /** Runs the readiness check on a stored form and stores its verdict. */
 export const createChecker = ({db, storage}) => {
   const studiedPages = async formId => {
     const pages = await db.pages.ofForm(formId, ['findings']);
     const statements = [];
+    const pause = createPacer();
     for (const page of pages.filter(needsStudy)) {
-      page.findings = findingsOf(await db.pages.get(page.id));
+      page.findings = asShown(
+        study(await db.pages.get(page.id)),
+        page.textTurn,
+      );
       statements.push(db.pages.update(page.id, {findings: page.findings}));
-      await breathe();
+      await pause();
     }
     return {pages, statements};
   };

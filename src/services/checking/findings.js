@@ -1,22 +1,19 @@
 import {RULES_VERSION, studyPage} from 'readiness';
 import {addTurns, turnBox} from 'utils/boxes';
 
-const turnEveryBox = (findings, turn) =>
-  JSON.parse(JSON.stringify(findings), (key, value) =>
-    value?.w === undefined ? value : turnBox(value, turn),
-  );
+/** What the rules find in a page's lines and fillable fields. */
+export const study = ({lines, widgets}) => ({
+  ...studyPage({lines, widgets}),
+  rulesVersion: RULES_VERSION,
+});
 
-/**
- * What the rules find on a page. Lines are stored the way their text reads;
- * findings follow the page as it is shown, as marks do.
- */
-export const findingsOf = ({lines, widgets, textTurn}) => {
-  const found = studyPage({lines, widgets});
-  return {
-    ...(textTurn ? turnEveryBox(found, addTurns(0, -textTurn)) : found),
-    rulesVersion: RULES_VERSION,
-  };
-};
+/** Lines are stored the way their text reads. Findings, like marks, follow the page as it is shown. */
+export const asShown = (findings, textTurn) =>
+  textTurn
+    ? JSON.parse(JSON.stringify(findings), (key, value) =>
+        value?.w === undefined ? value : turnBox(value, addTurns(0, -textTurn)),
+      )
+    : findings;
 
 export const needsStudy = ({readState, findings}) =>
   readState !== 'pending' && findings?.rulesVersion !== RULES_VERSION;

@@ -100,5 +100,6 @@ export const createForms = ({db, storage, formChanges, reading}) => ({
           ...attachments.map(({path}) => path),
         ],
       });
+      reading.wake();
     }),
 });

@@ -17,14 +17,14 @@ export const createImporter = ({db, storage, staging, reading, events}) => {
       createdAt: time,
       updatedAt: time,
     }),
-    pages.map((page, index) =>
-      db.pages.insert({
+    db.pages.insertAll(
+      pages.map((page, index) => ({
         ...page,
         formId,
         index,
         sourcePath: storedPaths.get(page.sourcePath),
         turnedByUser: page.turn !== 0,
-      }),
+      })),
     ),
   ];
 

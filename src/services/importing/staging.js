@@ -20,7 +20,7 @@ export const createStaging = ({db, storage, intake, events}) => {
   const change = build => withPages(pages => storage.commit(build(pages)));
 
   const removalOf = pages => ({
-    statements: pages.map(({id}) => db.stagedPages.remove(id)),
+    statements: db.stagedPages.removeAll(pages),
     obsolete: pages.map(({sourcePath}) => sourcePath),
   });
 
@@ -33,19 +33,18 @@ export const createStaging = ({db, storage, intake, events}) => {
     const added = parts.map(({mime, path}) => ({
       path: storage.newPath(mime, 'staging'),
       from: path,
+      move: true,
     }));
-    const statements = parts.map((part, at) =>
-      Array.from({length: part.pageCount}, (_, sourcePage) =>
-        db.stagedPages.insert({
-          ...sourceColumns(file, part, added[at].path),
-          id: uuid(),
-          index: ++index,
-          fileKey,
-          sourcePage,
-        }),
-      ),
+    const rows = parts.flatMap((part, at) =>
+      Array.from({length: part.pageCount}, (_, sourcePage) => ({
+        ...sourceColumns(file, part, added[at].path),
+        id: uuid(),
+        index: ++index,
+        fileKey,
+        sourcePage,
+      })),
     );
-    return {added, statements};
+    return {added, statements: db.stagedPages.insertAll(rows)};
   };
 
   const add = files =>
