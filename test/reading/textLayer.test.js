@@ -133,7 +133,7 @@ test('a heading in spaced letters is one word', async () => {
 
 test('a font of lone symbols gives tick boxes, which stay with their text', async () => {
   const reading = await read(async ({pdf, write}) => {
-    write('q\nq', 50, 100, {font: await pdf.embedFont('Courier')});
+    write('q\nc', 50, 100, {font: await pdf.embedFont('Courier')});
     write('Photo ID\nUtility bill', 80, 100);
   });
   expect(textsOf(reading)).toEqual(['☐ Photo ID', '☐ Utility bill']);

@@ -1,6 +1,4 @@
-import {breathe} from 'utils/time';
-
-const LONGEST_HOLD_MS = 40;
+import {createPacer} from 'utils/time';
 
 /**
  * A page's text items and their styles. PDF.js shares the app's thread and works
@@ -9,17 +7,14 @@ const LONGEST_HOLD_MS = 40;
 export const readTextContent = async page => {
   const reader = page.streamTextContent().getReader();
   const chunks = [];
-  let heldSince = Date.now();
+  const pause = createPacer();
   for (let done = false; !done; ) {
     const next = await reader.read();
     done = next.done;
     if (!done) {
       chunks.push(next.value);
     }
-    if (Date.now() - heldSince > LONGEST_HOLD_MS) {
-      await breathe();
-      heldSince = Date.now();
-    }
+    await pause();
   }
   return {
     items: chunks.flatMap(chunk => chunk.items),

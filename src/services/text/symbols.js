@@ -1,6 +1,6 @@
-// Wingdings and its kin have no Unicode map. Their glyphs arrive as the letter
+// Wingdings and Webdings have no Unicode map. Their glyphs arrive as the letter
 // on the same key, or as that letter's code in the private block at U+F000.
-const KEYS = {'☐': 'opqr¨£\u0086', '☑': 'þýx', '✓': 'ü', '•': '§·Øßlnuv'};
+const KEYS = {'☐': 'copqr¨£\u0086', '☑': 'þýx', '✓': 'ü', '•': '§·Øßlnuv'};
 const SYMBOLS = new Map(
   Object.entries(KEYS).flatMap(([symbol, keys]) =>
     Array.from(keys, key => [key, symbol]),
