@@ -14,8 +14,13 @@ const PAGE_FOOT = 0.75;
 const PAGE_HEAD = 0.2;
 const SENTENCES_IN_A_HEADER = 4;
 const BLANKS = new RegExp(BLANK, 'g');
+const SPACES = /\s{2,}|[^\S ]/g;
 
-const tidy = text => text.replace(BLANKS, '____').replace(/\s+/g, ' ');
+const tidy = text =>
+  (text.includes('_') || text.includes('..')
+    ? text.replace(BLANKS, '____')
+    : text
+  ).replace(SPACES, ' ');
 
 const quoteHeading = ({text}) => {
   const whole = tidy(text).replace(/[\s:;.-]{1,4}$/, '');
@@ -29,8 +34,11 @@ const quoteHeading = ({text}) => {
 export const underHeading = (mention, quote) => ({
   ...mention,
   sentence: quote + mention.sentence,
-  start: quote.length + mention.start,
-  end: quote.length + mention.end,
+  proofs: mention.proofs.map(proof => ({
+    ...proof,
+    start: quote.length + proof.start,
+    end: quote.length + proof.end,
+  })),
 });
 
 /** What the page as a whole says, which can change how one sentence reads. */
@@ -50,39 +58,50 @@ const describePage = sentences => {
   };
 };
 
+/** A sentence's mention, as a list of one or none. Its quote is stored once for all its proofs. */
 const mentionsIn = (sentence, heading, page) => {
+  const found = judge(sentence, heading, page);
+  if (found.length === 0) {
+    return found;
+  }
   const {text, words} = sentence;
-  return judge(sentence, heading, page).map(
-    ({kind, likelihood, rank, from, to}) => ({
-      kind,
-      likelihood,
-      rank,
-      sentence: tidy(text),
-      start: tidy(text.slice(0, words[from].start)).length,
-      end: tidy(text.slice(0, words[to - 1].end)).length,
-      boxes: boxesOf(sentence),
-    }),
-  );
+  const quote = tidy(text);
+  const inQuote = at => (quote === text ? at : tidy(text.slice(0, at)).length);
+  const proofs = found.map(({kind, likelihood, rank, from, to}) => ({
+    kind,
+    likelihood,
+    rank,
+    start: inQuote(words[from].start),
+    end: inQuote(words[to - 1].end),
+  }));
+  return [{sentence: quote, boxes: boxesOf(sentence), proofs}];
 };
 
 /** An item with no verb is quoted with its heading, which then need not repeat alone. */
 const quoteLists = (readings, headings) => {
   const kindsUnder = new Map();
   return readings
-    .map(({sentence, found}) => {
+    .map(({sentence, mention}) => {
       const heading = headings.get(sentence);
       if (!heading || sentence.says.send) {
-        return found;
+        return mention;
       }
       const kinds = kindsUnder.get(heading) ?? new Set();
-      found.forEach(({kind}) => kindsUnder.set(heading, kinds.add(kind)));
-      return found.map(mention => underHeading(mention, quoteHeading(heading)));
+      mention.proofs.forEach(({kind}) =>
+        kindsUnder.set(heading, kinds.add(kind)),
+      );
+      return underHeading(mention, quoteHeading(heading));
     })
-    .flatMap((found, index) =>
-      found.filter(
-        ({kind}) => !kindsUnder.get(readings[index].sentence)?.has(kind),
-      ),
-    );
+    .map((mention, index) => {
+      const quoted = kindsUnder.get(readings[index].sentence);
+      return quoted
+        ? {
+            ...mention,
+            proofs: mention.proofs.filter(({kind}) => !quoted.has(kind)),
+          }
+        : mention;
+    })
+    .filter(({proofs}) => proofs.length > 0);
 };
 
 /** What the items at the top of a page ask for, should a list run on to them. */
@@ -110,9 +129,9 @@ export const findMentions = sentences => {
   const readings = sentences
     .map(sentence => ({
       sentence,
-      found: mentionsIn(sentence, headings.get(sentence), page),
+      mention: mentionsIn(sentence, headings.get(sentence), page)[0],
     }))
-    .filter(({found}) => found.length > 0);
+    .filter(({mention}) => mention);
   const runsOn =
     openList &&
     bottom(openList.box) > PAGE_FOOT &&

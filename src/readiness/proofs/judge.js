@@ -11,7 +11,10 @@ const CLEAREST_LENGTH = 10;
 
 /** An item that gives its own order takes only conditions from its heading. */
 const contextOf = ({says}, heading) => {
-  const shared = {...heading?.says, ...says};
+  if (!heading) {
+    return says;
+  }
+  const shared = {...heading.says, ...says};
   return says.send ? {...shared, must: says.must, firm: says.firm} : shared;
 };
 

@@ -42,13 +42,9 @@ const fromCategory = category => ({
   ...OFF_PAGE,
   mentions: (CATEGORY_DEFAULTS.get(category?.toLowerCase()) ?? []).map(
     kind => ({
-      kind,
-      likelihood: 'possible',
-      rank: 0,
       sentence: '',
-      start: 0,
-      end: 0,
       boxes: [],
+      proofs: [{kind, likelihood: 'possible', rank: 0, start: 0, end: 0}],
     }),
   ),
 });
@@ -56,20 +52,20 @@ const fromCategory = category => ({
 const evidenceFor = (kind, found) => {
   const seen = new Set();
   return found
-    .filter(({mention}) => mention.kind === kind)
-    .sort((a, b) => b.mention.rank - a.mention.rank || a.order - b.order)
+    .filter(({proof}) => proof.kind === kind)
+    .sort((a, b) => b.proof.rank - a.proof.rank || a.order - b.order)
     .filter(({mention}) => {
       const wording = mention.sentence.toLowerCase();
       return !seen.has(wording) && seen.add(wording);
     })
-    .map(({place, mention}) => ({
+    .map(({place, mention, proof}) => ({
       source: place.source,
       pageId: place.pageId,
       page: place.page,
       sentence: mention.sentence,
-      start: mention.start,
-      end: mention.end,
-      likelihood: mention.likelihood,
+      start: proof.start,
+      end: proof.end,
+      likelihood: proof.likelihood,
       boxes: mention.boxes,
     }));
 };
@@ -85,7 +81,9 @@ export const predict = (form, ocrState) => {
     fromCategory(form.category),
   ].forEach(place =>
     place.mentions.forEach(mention =>
-      found.push({place, mention, order: found.length}),
+      mention.proofs.forEach(proof =>
+        found.push({place, mention, proof, order: found.length}),
+      ),
     ),
   );
 

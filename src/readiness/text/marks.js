@@ -3,7 +3,7 @@ const BULLETS = '•·▪■□☐☑☒◻◼◦○●◯❏❑❒✓✔✦❖�
 /** A run of underscores or leader dots, with any slashes of a date inside it. */
 export const BLANK =
   '(?:_{3,}|_ _ _|\\.{5,}|_{2}(?=\\s?/))(?:[\\s/()-]{0,3}(?:_+|\\.{3,}))*';
-export const BULLET = `[${BULLETS}]|\\[\\s?[x_]?\\s?\\]`;
+export const BULLET = `[${BULLETS}]|\\[\\s?[xX_]?\\s?\\]`;
 
 // OCR reads a bullet or a tick box as a stray letter or sign.
 const MISREAD_BULLET =

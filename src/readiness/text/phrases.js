@@ -68,32 +68,58 @@ const compile = tables => {
       const entry = {role, kind, slots, opens};
       slots[0].stems.forEach(stem => {
         if (!byFirstWord.has(stem)) {
-          byFirstWord.set(stem, []);
+          byFirstWord.set(stem, {entries: [], byNextWord: new Map()});
         }
-        byFirstWord.get(stem).push(entry);
+        byFirstWord.get(stem).entries.push(entry);
       });
     }),
   );
   return {byFirstWord, vocabulary, readWords: createWordReader(vocabulary)};
 };
 
+const mayGoOnWith = (slots, index, stem) => {
+  const slot = slots[index];
+  return (
+    !slot ||
+    slot.gap > 0 ||
+    slot.stems.has(stem) ||
+    (slot.isOptional && mayGoOnWith(slots, index + 1, stem))
+  );
+};
+
+/** Of the phrases that start with one word, those that the next word allows. */
+const narrow = ({entries, byNextWord}, stem) => {
+  if (!byNextWord.has(stem)) {
+    byNextWord.set(
+      stem,
+      entries.filter(({slots}) => mayGoOnWith(slots, 1, stem)),
+    );
+  }
+  return byNextWord.get(stem);
+};
+
 /**
  * Turns tables of `{role, kind, phrases}` into a phrase book. `find` returns a
  * text's words and its hits, `{role, kind, from, to}`, counted in words. Phrases
- * are looked up by their first word, so the time is linear in the text, and are
- * compiled on first use, so start-up pays nothing.
+ * are looked up by their first two words, so the time is linear in the text, and
+ * are compiled on first use, so start-up pays nothing.
  */
 export const createPhraseBook = tables => {
   let compiled;
   const open = () => (compiled ??= compile(tables));
 
   const find = text => {
-    const {byFirstWord, readWords} = open();
+    const {byFirstWord, vocabulary, readWords} = open();
     const words = readWords(text);
     const hits = [];
     for (let from = 0; from < words.length; from++) {
-      const entries = byFirstWord.get(words[from].stem);
-      for (let i = 0; entries && i < entries.length; i++) {
+      const starting = byFirstWord.get(words[from].stem);
+      if (!starting) {
+        continue;
+      }
+      const next = from + 1 < words.length ? words[from + 1].stem : EDGE;
+      const entries = narrow(starting, vocabulary.has(next) ? next : '');
+      for (let i = 0; i < entries.length; i++) {
         const entry = entries[i];
         const to =
           entry.opens && from > 0

@@ -6,7 +6,11 @@ import {readWording} from './wording';
 const LONGEST = 700;
 const LONGEST_CAPTION = 10;
 
-const BREAK = new RegExp(`(${BLANK})|(${BULLET})|[.?!]["”’)]?(?= |$)`, 'gi');
+// Plain words are passed over in runs, which is faster than trying each letter.
+const BREAK = new RegExp(
+  `[a-zA-Z0-9 ,]+|(${BLANK})|(${BULLET})|([.?!]["”’)]?(?= |$))`,
+  'g',
+);
 const ABBREVIATION =
   /(?:^|[\s(./])(?:[a-z]|no|nos|dr|mr|mrs|ms|st|rs|viz|incl|govt|inc|ltd|dept|approx|ex|eg|ie|cert|reg|tel|ph|mob|apt|acct|exp|amt|soc|sec|lic|sl|sr|ref)$/i;
 const GOES_ON_AFTER_BLANK =
@@ -41,8 +45,9 @@ export const splitSentences = text => {
         close(from, to, true);
       }
     } else if (
-      text[from] !== '.' ||
-      !ABBREVIATION.test(text.slice(Math.max(0, from - 8), from))
+      match[3] &&
+      (text[from] !== '.' ||
+        !ABBREVIATION.test(text.slice(Math.max(0, from - 8), from)))
     ) {
       close(to, to, false);
     }

@@ -3,6 +3,8 @@ import {PHRASE_BOOK} from '../rules';
 const covers = (outer, inner) =>
   outer.from <= inner.from && outer.to >= inner.to;
 
+const canHide = ({role, kind}) => kind !== undefined || role === 'otherMeaning';
+
 // The longer name wins: a "passport photo" is no passport.
 const hides = (other, hit) =>
   covers(other, hit) &&
@@ -15,7 +17,10 @@ const hides = (other, hit) =>
 /** The rule phrases in a text, less those that mean something else there. */
 export const readWording = text => {
   const {words, hits: all} = PHRASE_BOOK.find(text);
-  const hits = all.filter(hit => !all.some(other => hides(other, hit)));
+  const hiders = all.filter(canHide);
+  const hits = hiders.length
+    ? all.filter(hit => !hiders.some(other => hides(other, hit)))
+    : all;
   const says = {};
   hits.forEach(hit => {
     says[hit.role] = true;

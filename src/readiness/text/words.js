@@ -1,13 +1,14 @@
 // OCR often loses the slash in "Parent/Guardian", and reads "I" as a bar.
+const MISREAD_I =
+  /\|(?= (?:am|have|must|will|agree|hereby|give|under|certif|authori))/gi;
 const WORD =
-  /parent(?=.?guardian)|\|(?= (?:am|have|must|will|agree|hereby|give|under|certif|authori))|(?:[a-z]\.){2,4}|[a-z\d\u00c0-\u024f]+(?:['’ʼ`][a-z]{1,2}\b|\(e?s\))?|[$£€₹#&]/gi;
+  /parent(?=.?guardian)|(?:[a-z]\.){2,4}|[a-z\d\u00c0-\u024f]+(?:['’ʼ`][a-z]{1,2}\b|\(e?s\))?|[$£€₹#&]/gi;
 const SYMBOLS = {
   '£': '$',
   '€': '$',
   '₹': '$',
   '#': 'number',
   '&': 'and',
-  '|': 'i',
 };
 
 // "Submit" gives an order; "includes" only describes.
@@ -107,21 +108,35 @@ export const createWordReader = vocabulary => {
     );
   };
 
+  const wordsIn = chunk => {
+    let end = 0;
+    return (chunk.match(WORD) ?? []).map(word => {
+      const start = chunk.indexOf(word, end);
+      end = start + word.length;
+      return {stem: mend(stemOf(word)), start, end};
+    });
+  };
+
+  // Hermes runs patterns slowly, so what lies between two spaces is read only once.
   const remembered = new Map();
   return text => {
     if (remembered.size > MOST_REMEMBERED) {
       remembered.clear();
     }
-    let end = 0;
-    return (text.match(WORD) ?? []).map(word => {
-      let stem = remembered.get(word);
-      if (stem === undefined) {
-        stem = mend(stemOf(word));
-        remembered.set(word, stem);
+    const mended = text.includes('|') ? text.replace(MISREAD_I, 'I') : text;
+    const chunks = mended.split(' ');
+    const words = [];
+    for (let i = 0, at = 0; i < chunks.length; at += chunks[i++].length + 1) {
+      let found = remembered.get(chunks[i]);
+      if (found === undefined) {
+        found = wordsIn(chunks[i]);
+        remembered.set(chunks[i], found);
       }
-      const start = text.indexOf(word, end);
-      end = start + word.length;
-      return {stem, start, end};
-    });
+      for (let j = 0; j < found.length; j++) {
+        const {stem, start, end} = found[j];
+        words.push({stem, start: at + start, end: at + end});
+      }
+    }
+    return words;
   };
 };
