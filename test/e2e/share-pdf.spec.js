@@ -1,5 +1,5 @@
 import {readFile} from 'node:fs/promises';
-import {fillablePdf, ownerLocked, shapedPdf} from '../exporting/pdfs.mjs';
+import {fillablePdf, shapedPdf} from '../exporting/pdfs.mjs';
 import {driveEditor} from './support/editor.js';
 import {CLAIM, imageFile, pdfFile} from './support/files.js';
 import {expect, test} from './support/test.js';
@@ -123,7 +123,10 @@ const FORMS = {
   'a photo': [1, page => imageFile(page, 'photo.jpg', CLAIM)],
   'an owner-locked PDF': [
     1,
-    () => asFile(ownerLocked(shapedPdf({rotate: 90}))),
+    () =>
+      asFile(
+        readFile(new URL('../fixtures/owner-locked.pdf', import.meta.url)),
+      ),
   ],
 };
 

@@ -1,4 +1,5 @@
 import {Buffer} from 'node:buffer';
+import fs from 'node:fs';
 import {
   drawObject,
   PDFBool,
@@ -11,7 +12,7 @@ import {safeFileName} from 'services/exporting/fileName';
 import {contentOf} from 'services/exporting/objects';
 import {placing, writing} from '../editing/support';
 import {CLAIM, pdfFile, photoFile, startApp} from '../support/app';
-import {fillablePdf, ownerLocked, shapedPdf} from './pdfs.mjs';
+import {fillablePdf, shapedPdf} from './pdfs.mjs';
 
 let app;
 
@@ -162,7 +163,7 @@ test('proofs follow the form if wished: PDFs, pictures and locked PDFs', async (
     photoFile(),
     {
       name: 'locked.pdf',
-      bytes: await ownerLocked(shapedPdf({})),
+      bytes: fs.readFileSync(`${__dirname}/../fixtures/owner-locked.pdf`),
     },
   );
   await app.proofs.attach({formId: form.id}, 'files');

@@ -57,7 +57,6 @@ const useMarkGestures = ({enabled, zoom, size, selected, ...handlers}) => {
 
   const drag = usePanGesture({
     enabled,
-    testID: 'mark-drag',
     minDistance: 3,
     onBegin: ({x, y}) => {
       'worklet';
