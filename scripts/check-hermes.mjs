@@ -1,10 +1,12 @@
-// Runs the app's own file inspection, PDF reading and readiness check on the Hermes VM,
-// and compares the results with Node's. It takes the files given, or makes some.
+// Runs the app's own file inspection, PDF reading, readiness check and PDF export on the
+// Hermes VM, and compares the results with Node's. It takes the files given, or makes some.
 import fs from 'node:fs';
 import path from 'node:path';
 import {isDeepStrictEqual} from 'node:util';
 import {withJob} from './hermes/runner.mjs';
-import {blankJpeg, makeSamples} from './hermes/samples.mjs';
+import {deviceFiles, makeSamples} from './hermes/samples.mjs';
+
+const TYPED = 'Łukasz Nguyễn Иван';
 
 const given = process.argv.slice(2).map(file => ({
   name: file,
@@ -12,59 +14,44 @@ const given = process.argv.slice(2).map(file => ({
 }));
 const samples = given.length ? given : await makeSamples();
 
-const faultOf = ({expected = []}, onHermes, onNode) => {
+const onBoth = (job, some, input) =>
+  withJob(`scripts/hermes/${job}.js`, run =>
+    ['hermes', 'node'].map(engine =>
+      run(
+        engine,
+        {...input, names: some.map(({name}) => name)},
+        deviceFiles(some),
+      ),
+    ),
+  );
+
+const compare = (what, onHermes, onNode, expected = []) => {
   const lost = expected.filter(
     words => !JSON.stringify(onHermes).includes(words),
   );
-  if (lost.length) {
-    return `not found: ${lost.join(', ')}`;
-  }
-  return isDeepStrictEqual(onHermes, onNode) ? null : 'differs from Node';
+  const fault = lost.length
+    ? `not found: ${lost.join(', ')}`
+    : !isDeepStrictEqual(onHermes, onNode) && 'differs from Node';
+  console.log(fault ? `FAILED  ${what}: ${fault}` : `ok      ${what}`);
+  process.exitCode ||= fault ? 1 : 0;
 };
 
-const describe = ({reading, bare, check, rerun, longestHold}) => {
-  const share = ms => `${((100 * ms) / reading).toFixed(1)}%`;
-  return [
-    `read in ${reading} ms`,
-    `${(reading / bare).toFixed(2)}x bare PDF.js`,
-    `check ${share(check)}`,
-    `re-run ${share(rerun)}`,
-    `longest hold ${longestHold} ms`,
-  ].join(', ');
-};
-
-const [onHermes, onNode] = await withJob(
-  'scripts/hermes/readingJob.js',
-  run => {
-    const files = Object.fromEntries(
-      samples.map(({name, bytes}) => [`/data/${name}`, bytes]),
-    );
-    const names = samples.map(({name}) => name);
-    return ['hermes', 'node'].map(engine =>
-      run(engine, {names}, {...files, 'blank.jpg': blankJpeg()}),
-    );
-  },
+const [read, readOnNode] = await onBoth('readingJob', samples);
+samples.forEach(({name, expected}, at) =>
+  compare(`reading ${name}`, read[at].found, readOnNode[at].found, expected),
 );
 
-const total = {};
-samples.forEach((sample, at) => {
-  const {found, times} = onHermes[at];
-  const fault = faultOf(sample, found, onNode[at].found);
-  if (fault) {
-    console.error(`FAILED  ${sample.name}: ${fault}`);
-    process.exitCode = 1;
-  } else {
-    console.log(
-      `ok      ${sample.name}: ${
-        times ? describe(times) : found.refused ?? 'accepted'
-      }`,
-    );
-  }
-  for (const [key, ms] of Object.entries(times || {})) {
-    const before = total[key] ?? 0;
-    total[key] = key === 'longestHold' ? Math.max(before, ms) : before + ms;
-  }
+const pdfs = samples.filter((_, at) => read[at].times);
+const [written, writtenOnNode] = await onBoth('writingJob', pdfs, {
+  typed: TYPED,
 });
-if (total.reading) {
-  console.log(`All PDFs on Hermes: ${describe(total)}`);
-}
+pdfs.forEach(({name}, at) =>
+  compare(`exporting ${name}`, written.copies[at], writtenOnNode.copies[at], [
+    TYPED,
+  ]),
+);
+compare('typed text, dates and sizes', written.words, writtenOnNode.words, [
+  'lukasz',
+  '3 Feb 2001',
+  '1.23 MB',
+]);

@@ -2,32 +2,12 @@
 import {files, measure, runJob} from './job';
 import {assessForm, isUnclear, studyPage} from 'readiness';
 import {createInspector} from 'services/inspecting';
-import {createPdfs} from 'services/pdf';
-import {createPagePictures} from 'services/pictures';
-import {createStorage} from 'services/storage';
 import {createTextReader} from 'services/text';
 import {breathe} from 'utils/time';
+import {tools} from './tools';
 
-// Drawing and OCR are native work. Here every picture is one small blank JPEG.
-const blankPicture = async () => {
-  const path = `${files.cacheDir}/${Math.random()}.jpg`;
-  await files.write(path, await files.read('blank.jpg'));
-  return {path, width: 48, height: 48};
-};
-
-const tools = {
-  files,
-  images: {normalize: blankPicture, turn: blankPicture, crop: blankPicture},
-  pdfRenderer: {render: blankPicture},
-  recognizer: {recognize: async () => ({lines: []})},
-  storage: createStorage({files}),
-  pdfs: createPdfs({files}),
-};
 const inspector = createInspector(tools);
-const reader = createTextReader({
-  ...tools,
-  pagePictures: createPagePictures(tools),
-});
+const reader = createTextReader(tools);
 
 const readPages = async (sourcePath, {mime, pageCount}) => {
   const kind = mime === 'application/pdf' ? 'pdf_page' : 'image';

@@ -15,7 +15,7 @@ const PAGES = Object.values(SAMPLE_FORMS).flat();
 const fixture = name =>
   fs.readFileSync(new URL(`../../test/fixtures/${name}`, import.meta.url));
 
-export const blankJpeg = () =>
+const blankJpeg = () =>
   new Uint8Array(
     jpeg.encode({
       width: 48,
@@ -94,3 +94,12 @@ export const makeSamples = () =>
       expected,
     })),
   );
+
+/** What a job finds in its files: the samples, each {name, bytes}, and what the app bundles. */
+export const deviceFiles = samples => ({
+  ...Object.fromEntries(
+    samples.map(({name, bytes}) => [`/data/${name}`, bytes]),
+  ),
+  'blank.jpg': blankJpeg(),
+  'fonts/Arimo-Regular': fs.readFileSync(FONT),
+});

@@ -11,7 +11,7 @@ export default {
   notPdfOrImage: `${CANNOT_OPEN}\nIt is not a PDF or an image. Downloading the form again may help.`,
   pdfDynamic: `${CANNOT_OPEN}\nThis kind of form needs Adobe Reader on a computer. Ask the issuer for a printable copy.`,
   imageUnreadable:
-    'This picture can’t be opened. Try saving it again as a JPEG or PNG.',
+    'This picture can’t be opened. It may be incomplete, or hold several pages. Try saving it again as a JPEG, PNG or PDF.',
   fileTooLarge: `This file is over the ${limits.MAX_FILE_MB} MB limit. Try a smaller copy.`,
   tooManyPages: `A form can have up to ${limits.MAX_PAGES} pages. Try adding it in parts.`,
   imageTooLarge: `This picture is over the ${limits.MAX_MEGAPIXELS} megapixel limit. Try a smaller copy.`,
