@@ -1,13 +1,10 @@
 import {channel} from 'redux-saga';
 import {call, getContext, takeEvery} from 'redux-saga/effects';
-import {ask, keepFresh, serve} from '../requests';
+import {ask, keepFresh} from '../requests';
 import {stagingChanged} from '../startup/startupAction';
 import * as actions from './importingAction';
-import * as controller from './importingController';
 
 export default function* importingSaga() {
-  yield serve(actions, controller);
-
   const shares = channel();
   yield takeEvery(shares, function* ({files, done}) {
     done(yield call(ask, actions.receiveShare, files));

@@ -1,9 +1,8 @@
 import {call, select, takeEvery} from 'redux-saga/effects';
 import {addForms} from '../importing/importingAction';
-import {ask, keepFresh, serve} from '../requests';
+import {ask, keepFresh} from '../requests';
 import {dataChanged} from '../startup/startupAction';
 import * as actions from './libraryAction';
-import * as controller from './libraryController';
 import {selectLibrary} from './librarySelector';
 
 function* refresh() {
@@ -12,7 +11,6 @@ function* refresh() {
 }
 
 export default function* librarySaga() {
-  yield serve(actions, controller);
   yield call(ask, actions.recallGroup);
   yield takeEvery(
     [

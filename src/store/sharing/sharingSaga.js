@@ -1,7 +1,0 @@
-import {serve} from '../requests';
-import * as actions from './sharingAction';
-import * as controller from './sharingController';
-
-export default function* sharingSaga() {
-  yield serve(actions, controller);
-}
