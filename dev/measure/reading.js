@@ -1,6 +1,5 @@
-import {PDFJS_OPTIONS} from 'services/pdf/document';
 import {fullEdgeOf} from 'services/pictures/sizes';
-import {getDocument} from 'unpdf/pdfjs';
+import {readBare} from './bare';
 import {pick, scannedPdf} from './inputs';
 import {started} from './services';
 import {medians, timed} from './timing.mjs';
@@ -12,19 +11,6 @@ const throughApp = async bytes => {
   const verdict = details + (await timed(reading.wake));
   await forms.remove(formId);
   return {details, verdict};
-};
-
-const readBare = async (bytes, afterPage) => {
-  const task = getDocument({...PDFJS_OPTIONS, data: bytes.slice()});
-  const pdf = await task.promise;
-  for (let number = 1; number <= pdf.numPages; number++) {
-    const page = await pdf.getPage(number);
-    await page.getTextContent();
-    await page.getAnnotations();
-    page.cleanup();
-    afterPage?.(number);
-  }
-  await task.destroy();
 };
 
 export const timeTextPdf = bytes =>

@@ -1,4 +1,4 @@
-export const median = values =>
+const median = values =>
   [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)];
 
 export const timed = async work => {

@@ -4,6 +4,7 @@ import {assessForm, isUnclear, studyPage} from 'readiness';
 import {createInspector} from 'services/inspecting';
 import {createTextReader} from 'services/text';
 import {breathe} from 'utils/time';
+import {readBare} from '../../dev/measure/bare';
 import {tools} from './tools';
 
 const inspector = createInspector(tools);
@@ -18,20 +19,6 @@ const readPages = async (sourcePath, {mime, pageCount}) => {
   }
   await reader.close();
   return pages;
-};
-
-const readBare = async path => {
-  const {getDocument} = await import('unpdf/pdfjs');
-  const {PDFJS_OPTIONS} = await import('services/pdf/document');
-  const task = getDocument({...PDFJS_OPTIONS, data: await files.read(path)});
-  const pdf = await task.promise;
-  for (let number = 1; number <= pdf.numPages; number++) {
-    const page = await pdf.getPage(number);
-    await page.getTextContent();
-    await page.getAnnotations();
-    page.cleanup();
-  }
-  await task.destroy();
 };
 
 const formOf = readings => ({
@@ -62,7 +49,8 @@ const take = async name => {
   const study = await measure(() => formOf(reading.result));
   const verdict = await measure(() => assessForm(study.result));
   const bare =
-    part.mime === 'application/pdf' && (await measure(() => readBare(path)));
+    part.mime === 'application/pdf' &&
+    (await measure(async () => readBare(await files.read(path))));
   return {
     found: {pages: reading.result, form: study.result, verdict: verdict.result},
     times: bare && {

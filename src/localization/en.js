@@ -1,4 +1,5 @@
 import details from './en/details';
+import editor from './en/editor';
 import errors from './en/errors';
 import form from './en/form';
 import general from './en/general';
@@ -7,27 +8,15 @@ import library from './en/library';
 import pages from './en/pages';
 import proofs from './en/proofs';
 import readiness from './en/readiness';
-import editor from './en/editor';
 import search from './en/search';
 import settings from './en/settings';
 import sharing from './en/sharing';
 import signatures from './en/signatures';
 
 export default {
-  signatures,
-  sharing,
-  settings,
-  search,
-  editor,
   details,
-  errors: {
-    ...errors,
-    ...editor.errors,
-    ...search.errors,
-    ...settings.errors,
-    ...sharing.errors,
-    ...signatures.errors,
-  },
+  editor,
+  errors,
   form,
   general,
   importing,
@@ -35,4 +24,8 @@ export default {
   pages,
   proofs,
   readiness,
+  search,
+  settings,
+  sharing,
+  signatures,
 };

@@ -13,7 +13,6 @@ import circleCheck from './circle-check.svg';
 import circle from './circle.svg';
 import clipboardPaste from './clipboard-paste.svg';
 import creditCard from './credit-card.svg';
-import download from './download.svg';
 import ellipsis from './ellipsis.svg';
 import eye from './eye.svg';
 import fileCheck from './file-check.svg';
@@ -21,11 +20,9 @@ import filePenLine from './file-pen-line.svg';
 import fileText from './file-text.svg';
 import files from './files.svg';
 import folderOpen from './folder-open.svg';
-import hand from './hand.svg';
 import highlighter from './highlighter.svg';
 import house from './house.svg';
 import idCard from './id-card.svg';
-import image from './image.svg';
 import images from './images.svg';
 import info from './info.svg';
 import leaf from './leaf.svg';
@@ -47,7 +44,6 @@ import settings from './settings.svg';
 import share from './share.svg';
 import shieldCheck from './shield-check.svg';
 import signature from './signature.svg';
-import slidersHorizontal from './sliders-horizontal.svg';
 import tag from './tag.svg';
 import textCursorInput from './text-cursor-input.svg';
 import trash2 from './trash-2.svg';
@@ -76,7 +72,6 @@ export default {
   circle,
   clipboardPaste,
   creditCard,
-  download,
   ellipsis,
   eye,
   fileCheck,
@@ -84,11 +79,9 @@ export default {
   fileText,
   files,
   folderOpen,
-  hand,
   highlighter,
   house,
   idCard,
-  image,
   images,
   info,
   leaf,
@@ -110,7 +103,6 @@ export default {
   share,
   shieldCheck,
   signature,
-  slidersHorizontal,
   tag,
   textCursorInput,
   trash2,

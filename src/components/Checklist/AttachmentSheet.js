@@ -1,25 +1,18 @@
-import Confirm from 'common/Sheet/Confirm';
 import MenuSheet from 'common/Sheet/MenuSheet';
-import useRequest from 'hooks/useRequest';
 import strings from 'localization';
 import {removeAttachment} from 'store/actions';
+import ConfirmRemoval from '../Removal/ConfirmRemoval';
 
 const words = strings.proofs;
 
-export const RemoveAttachment = ({item, onClose}) => {
-  const remove = useRequest(removeAttachment);
-  return (
-    <Confirm
-      danger
-      title={words.removeTitle}
-      message={words.removeMessage}
-      confirmLabel={words.remove}
-      busy={remove.busy}
-      onConfirm={() => remove.run(item).then(onClose)}
-      onCancel={onClose}
-    />
-  );
-};
+export const RemoveAttachment = ({item, onClose}) => (
+  <ConfirmRemoval
+    words={words.removal}
+    action={removeAttachment}
+    payload={item}
+    onClose={onClose}
+  />
+);
 
 const AttachmentSheet = ({item, go, onClose}) => (
   <MenuSheet
@@ -30,7 +23,7 @@ const AttachmentSheet = ({item, go, onClose}) => (
       {
         icon: 'trash2',
         color: 'danger',
-        label: words.remove,
+        label: words.removal.confirm,
         onPress: () => go.sheet('removeAttachment', item.id),
       },
     ]}

@@ -1,10 +1,10 @@
-import Confirm from 'common/Sheet/Confirm';
 import MenuSheet from 'common/Sheet/MenuSheet';
 import useRequest from 'hooks/useRequest';
 import strings from 'localization';
 import {deleteForm, recheckForm} from 'store/actions';
 import {groupBy} from 'utils/lists';
 import {notify} from 'utils/notify';
+import ConfirmRemoval from '../Removal/ConfirmRemoval';
 
 const words = strings.form;
 
@@ -18,26 +18,15 @@ const originalsOf = ({pages, title}) =>
     mime: 'application/pdf',
   }));
 
-export const DeleteForm = ({form, onClose, onDeleted}) => {
-  const remove = useRequest(deleteForm);
-  const confirm = async () => {
-    if ((await remove.run(form.id)).ok) {
-      notify(words.deleted);
-      onDeleted?.();
-    }
-  };
-  return (
-    <Confirm
-      danger
-      title={words.deleteTitle}
-      message={words.deleteMessage}
-      confirmLabel={words.delete}
-      busy={remove.busy}
-      onConfirm={confirm}
-      onCancel={onClose}
-    />
-  );
-};
+export const DeleteForm = ({form, onClose, onDeleted}) => (
+  <ConfirmRemoval
+    words={words.removal}
+    action={deleteForm}
+    payload={form.id}
+    onRemoved={onDeleted}
+    onClose={onClose}
+  />
+);
 
 const FormMenu = ({form, go, onClose}) => {
   const recheck = useRequest(recheckForm);
@@ -67,7 +56,7 @@ const FormMenu = ({form, go, onClose}) => {
         {
           icon: 'trash2',
           color: 'danger',
-          label: words.delete,
+          label: words.removal.confirm,
           onPress: () => go.sheet('delete'),
         },
       ]}

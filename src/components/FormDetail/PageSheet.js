@@ -10,6 +10,7 @@ import strings from 'localization';
 import * as actions from 'store/actions';
 import {isFlagged} from '../Pages/pageStates';
 import PageTools from '../Pages/PageTools';
+import ConfirmRemoval from '../Removal/ConfirmRemoval';
 import SourceSheet from '../Sources/SourceSheet';
 
 const words = strings.pages;
@@ -47,7 +48,6 @@ const ReadingState = ({page}) => {
 };
 
 const PageSheet = ({form, item: page, go, onClose}) => {
-  const remove = useRequest(actions.removePage);
   const [step, setStep] = useState(null);
   const back = () => setStep(null);
   const marked = form.annotations.some(({pageId}) => pageId === page.id);
@@ -82,14 +82,12 @@ const PageSheet = ({form, item: page, go, onClose}) => {
         </Row>
       </Sheet>
       {step === 'remove' && (
-        <Confirm
-          danger
-          title={words.removeTitle}
-          message={words.removeMessage}
-          confirmLabel={words.remove}
-          busy={remove.busy}
-          onConfirm={() => remove.run(page).then(onClose)}
-          onCancel={back}
+        <ConfirmRemoval
+          words={words.removal}
+          action={actions.removePage}
+          payload={page}
+          onRemoved={onClose}
+          onClose={back}
         />
       )}
       {step === 'askRetake' && (

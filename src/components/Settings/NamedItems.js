@@ -6,12 +6,11 @@ import Section from 'common/Card/Section';
 import Icon from 'common/Icon/Icon';
 import {Column} from 'common/Layout/Layout';
 import Waiting from 'common/Message/Waiting';
-import Confirm from 'common/Sheet/Confirm';
 import MenuSheet from 'common/Sheet/MenuSheet';
 import Touch from 'common/Touch/Touch';
 import {Caption, Label, Note} from 'common/Typography/Typography';
-import useRequest from 'hooks/useRequest';
 import strings from 'localization';
+import ConfirmRemoval from '../Removal/ConfirmRemoval';
 import NameSheet from './NameSheet';
 import styles from './styles';
 
@@ -28,7 +27,6 @@ const NamedItems = ({
   onAdd,
 }) => {
   const [{step, item: chosen}, setOpen] = useState({});
-  const remove = useRequest(deleting);
   const close = () => setOpen({});
   const opens = (next, item) => () => setOpen({step: next, item});
 
@@ -91,14 +89,11 @@ const NamedItems = ({
         />
       )}
       {step === 'delete' && (
-        <Confirm
-          danger
-          title={strings.settings.deleteTitle(nameOf(chosen))}
-          message={words.deleteMessage}
-          confirmLabel={strings.settings.delete}
-          busy={remove.busy}
-          onConfirm={() => remove.run(chosen).then(close)}
-          onCancel={close}
+        <ConfirmRemoval
+          words={strings.settings.removal(nameOf(chosen), words.deleteMessage)}
+          action={deleting}
+          payload={chosen}
+          onClose={close}
         />
       )}
     </Section>

@@ -2,12 +2,10 @@ import {useState} from 'react';
 import List from 'common/Card/List';
 import ListRow from 'common/Card/ListRow';
 import Section from 'common/Card/Section';
-import Confirm from 'common/Sheet/Confirm';
 import {Caption} from 'common/Typography/Typography';
-import useRequest from 'hooks/useRequest';
 import strings from 'localization';
 import {deleteAllData, exportBackup, restoreBackup} from 'store/actions';
-import {notify} from 'utils/notify';
+import ConfirmRemoval from '../Removal/ConfirmRemoval';
 import ExportSheet from './ExportSheet';
 import JobSheets from './JobSheets';
 import PrivacySheet from './PrivacySheet';
@@ -18,18 +16,10 @@ import useJob from './useJob';
 const YourData = () => {
   const exporting = useJob(exportBackup);
   const restoring = useJob(restoreBackup);
-  const erasing = useRequest(deleteAllData);
   const [open, setOpen] = useState(null);
   const close = () => setOpen(null);
   const {data: words, privacy, exported, restored} = strings.settings;
-  const busy = exporting.busy || restoring.busy || erasing.busy;
-
-  const erase = async () => {
-    if ((await erasing.run()).ok) {
-      notify(words.erased);
-    }
-    close();
-  };
+  const busy = exporting.busy || restoring.busy;
 
   return (
     <>
@@ -82,14 +72,10 @@ const YourData = () => {
       />
       {open === 'privacy' && <PrivacySheet onClose={close} />}
       {open === 'erase' && (
-        <Confirm
-          danger
-          title={words.eraseTitle}
-          message={words.eraseMessage}
-          confirmLabel={words.eraseConfirm}
-          busy={erasing.busy}
-          onConfirm={erase}
-          onCancel={() => !erasing.busy && close()}
+        <ConfirmRemoval
+          words={words.removal}
+          action={deleteAllData}
+          onClose={close}
         />
       )}
     </>

@@ -47,5 +47,4 @@ export default {
   goToPage: 'Go to a page',
   discardTitle: 'Leave without saving?',
   discardMessage: 'The changes that you just made won’t be kept.',
-  errors: {},
 };

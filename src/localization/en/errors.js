@@ -1,7 +1,9 @@
+import prettyBytes from 'pretty-bytes';
 import * as limits from 'utils/limits';
 
 const CANNOT_OPEN =
   "This file can't be opened. Try exporting it again without a password.";
+const UNCHANGED = 'Nothing was changed.';
 const tooLong = limit => `Use ${limit} characters or fewer.`;
 
 export default {
@@ -41,5 +43,24 @@ export default {
   issuerTooLong: tooLong(limits.MAX_ISSUER_LENGTH),
   nameMissing: 'Type a name.',
   nameTooLong: tooLong(limits.MAX_NAME_LENGTH),
+  categoryTaken: 'There’s already a category with this name.',
+  categoryBuiltIn: 'Built-in categories stay as they are.',
+  eraseUnfinished:
+    'Your forms are deleted, but some files are left. Use Delete all data once more.',
+  notABackup:
+    'This isn’t a Readyleaf backup. Choose a zip that was made with Export all data.',
+  severalBackups:
+    'This zip holds more than one backup. Zip each one by itself, and restore them in turn.',
+  backupNewer:
+    'This backup was made by a newer Readyleaf. Update the app to restore it.',
+  zipUnreadable: `This zip can’t be unpacked. It may be incomplete, damaged or locked with a password. ${UNCHANGED}`,
+  backupDamaged: `This backup’s list of forms, readyleaf.json, is damaged. Try another copy. ${UNCHANGED}`,
+  backupUnsafe: `This backup points to files outside itself, so it isn’t safe to restore. ${UNCHANGED}`,
+  backupTooLarge: ({short}) =>
+    `There isn’t room for this backup. Free about ${prettyBytes(
+      short,
+    )} and try again.`,
+  signatureEmpty: 'Draw your signature first.',
+  tooManySignatures: `You can keep up to ${limits.MAX_SIGNATURES} signatures. Delete one in Settings to make room.`,
   unknown: 'Something went wrong. Your forms are safe. Please try again.',
 };

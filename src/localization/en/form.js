@@ -7,11 +7,13 @@ export default {
   readOriginal: 'Read the original PDF',
   recheck: 'Re-run check',
   rechecked: 'Checked again.',
-  delete: 'Delete form',
-  deleteTitle: 'Delete this form?',
-  deleteMessage:
-    'Its pages, marks and attachments are removed from this device. This can’t be undone.',
-  deleted: 'Form deleted.',
+  removal: {
+    title: 'Delete this form?',
+    message:
+      'Its pages, marks and attachments are removed from this device. This can’t be undone.',
+    confirm: 'Delete form',
+    done: 'Form deleted.',
+  },
   tabs: {checklist: 'Checklist', text: 'Extracted text'},
   statuses: {
     draft: 'Draft',

@@ -24,6 +24,9 @@ export default {
   readAgain: 'Read again',
   fine: 'This page is fine',
   markedFine: 'You marked this page as fine.',
-  removeTitle: 'Remove this page?',
-  removeMessage: 'Its text and marks go with it. This can’t be undone.',
+  removal: {
+    title: 'Remove this page?',
+    message: 'Its text and marks go with it. This can’t be undone.',
+    confirm: 'Remove',
+  },
 };

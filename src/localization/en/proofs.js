@@ -44,8 +44,10 @@ export default {
   noAttachments: 'Proofs that you attach are kept here with the form.',
   attachmentActions: name => `Actions for ${name}`,
   view: 'View',
-  remove: 'Remove attachment',
-  removeTitle: 'Remove this attachment?',
-  removeMessage: 'Readyleaf’s copy is deleted. This can’t be undone.',
+  removal: {
+    title: 'Remove this attachment?',
+    message: 'Readyleaf’s copy is deleted. This can’t be undone.',
+    confirm: 'Remove attachment',
+  },
   unnamed: 'Attachment',
 };

@@ -1,10 +1,8 @@
-import prettyBytes from 'pretty-bytes';
 import {MAX_SIGNATURES} from 'utils/limits';
 import counted from './counted';
 import general from './general';
 
 const NAMED_AT_MOST = 5;
-const UNCHANGED = 'Nothing was changed.';
 
 const wasOrWere = (count, noun) =>
   `${counted(count, noun)} ${count === 1 ? 'was' : 'were'}`;
@@ -18,7 +16,11 @@ const named = names =>
 export default {
   rename: 'Rename',
   delete: 'Delete',
-  deleteTitle: name => `Delete ${general.quote(name)}?`,
+  removal: (name, message) => ({
+    title: `Delete ${general.quote(name)}?`,
+    message,
+    confirm: 'Delete',
+  }),
   signatures: {
     title: 'Signatures',
     add: 'Add signature',
@@ -45,11 +47,13 @@ export default {
     restore: 'Restore from a backup',
     restoreHint: 'Adds forms and overwrites nothing',
     erase: 'Delete all data',
-    eraseTitle: 'Delete all data?',
-    eraseMessage:
-      'This removes every form, attachment, signature and custom category from this device, and can’t be undone. To keep a copy, export first.',
-    eraseConfirm: 'Delete all',
-    erased: 'All data deleted.',
+    removal: {
+      title: 'Delete all data?',
+      message:
+        'This removes every form, attachment, signature and custom category from this device, and can’t be undone. To keep a copy, export first.',
+      confirm: 'Delete all',
+      done: 'All data deleted.',
+    },
   },
   progress: {
     exporting: 'Making your backup',
@@ -130,24 +134,5 @@ export default {
         text: 'Camera scan is part of Google Play services, which downloads it on first use. They may tell Google that scanning or text reading was used. Take a photo works without the scanner.',
       },
     },
-  },
-  errors: {
-    categoryTaken: 'There’s already a category with this name.',
-    categoryBuiltIn: 'Built-in categories stay as they are.',
-    eraseUnfinished:
-      'Your forms are deleted, but some files are left. Use Delete all data once more.',
-    notABackup:
-      'This isn’t a Readyleaf backup. Choose a zip that was made with Export all data.',
-    severalBackups:
-      'This zip holds more than one backup. Zip each one by itself, and restore them in turn.',
-    backupNewer:
-      'This backup was made by a newer Readyleaf. Update the app to restore it.',
-    zipUnreadable: `This zip can’t be unpacked. It may be incomplete, damaged or locked with a password. ${UNCHANGED}`,
-    backupDamaged: `This backup’s list of forms, readyleaf.json, is damaged. Try another copy. ${UNCHANGED}`,
-    backupUnsafe: `This backup points to files outside itself, so it isn’t safe to restore. ${UNCHANGED}`,
-    backupTooLarge: ({short}) =>
-      `There isn’t room for this backup. Free about ${prettyBytes(
-        short,
-      )} and try again.`,
   },
 };

@@ -16,5 +16,4 @@ export default {
     'They will show as empty squares. You can write them with the pen instead.',
   share: 'Share',
   shareAnyway: 'Share anyway',
-  errors: {},
 };

@@ -1,5 +1,3 @@
-import {MAX_SIGNATURES} from 'utils/limits';
-
 export default {
   title: 'New signature',
   pad: 'Signature pad',
@@ -11,8 +9,4 @@ export default {
   discardMessage: 'The signature that you drew won’t be kept.',
   choose: 'Choose a signature',
   drawNew: 'Draw a new signature',
-  errors: {
-    signatureEmpty: 'Draw your signature first.',
-    tooManySignatures: `You can keep up to ${MAX_SIGNATURES} signatures. Delete one in Settings to make room.`,
-  },
 };
