@@ -7,12 +7,13 @@ const {DatePicker, PdfView, StoredImage, captureView} = device.views;
 const {fireEvent, render} = require('@testing-library/react-native');
 const Calendar = require('@react-native-community/datetimepicker').default;
 
-test('a stored image is shown from its file', () => {
+test('a stored image is shown from its file, with all its pixels', () => {
   const {root} = render(<StoredImage path="/my data/1.jpg" alt="Page 1" />);
 
   expect(root.props).toMatchObject({
     source: {uri: 'file:///my%20data/1.jpg'},
     alt: 'Page 1',
+    resizeMethod: 'none',
   });
 });
 
