@@ -48,11 +48,10 @@ describe.each(PLATFORMS)('on %s', platform => {
   test('a PDF page is drawn at a whole number of pixels', async () => {
     const {generate} = native.PdfThumbnail;
     generate.mockResolvedValue(MADE);
-    const {render, drawsFieldValues} = device.pdfRenderer;
+    const {render} = device.pdfRenderer;
 
     expect(await render(SOURCE.path, 3, {longEdge: 899.6})).toEqual(PICTURE);
     expect(generate).toHaveBeenCalledWith(SOURCE.uri, 3, 90, 900);
-    expect(drawsFieldValues).toBe(ios);
   });
 
   test('a locked PDF fails with the reason that the library gives', async () => {
@@ -110,4 +109,14 @@ test('text that ML Kit cannot place still has a frame', async () => {
   expect(await device.recognizer.recognize(SOURCE.path)).toMatchObject({
     lines: [{text: 'ID', frame, words: [{text: 'ID', frame}]}],
   });
+});
+
+test.each([
+  ['android', 34, {drawsFieldValues: false, drawsTypedText: false}],
+  ['android', 35, {drawsFieldValues: true, drawsTypedText: false}],
+  ['ios', null, {drawsFieldValues: true, drawsTypedText: true}],
+])('the renderer of %s, API level %s, has %j', (platform, apiLevel, draws) => {
+  expect(startPhone(platform, {apiLevel}).device.pdfRenderer).toMatchObject(
+    draws,
+  );
 });

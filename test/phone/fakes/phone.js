@@ -44,7 +44,7 @@ afterAll(() => sandboxes.forEach(root => fs.rmSync(root, {recursive: true})));
  * A freshly installed app on `platform`. The adapters and the libraries' own
  * JavaScript are real. A test says what each of the `native` modules answers.
  */
-export const startPhone = platform => {
+export const startPhone = (platform, {apiLevel = 34} = {}) => {
   const ios = platform === 'ios';
   // The space and the # show up a path that is used as an address, or the reverse.
   const root = fs.mkdtempSync(path.join(os.tmpdir(), 'phone #'));
@@ -93,8 +93,11 @@ export const startPhone = platform => {
   jest.doMock('react-native-nitro-modules', () => ({
     NitroModules: {createHybridObject: () => sqlite},
   }));
-  const {AppState, Linking, NativeModules} = require('react-native');
+  const {AppState, Linking, NativeModules, Platform} = require('react-native');
   Object.assign(NativeModules, native);
+  if (!ios) {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+  }
 
   const emit = (emitter, event, value) =>
     emitter.addEventListener.mock.calls
