@@ -20,9 +20,9 @@ const usePen = ({enabled = true, onStroke, testID}) => {
     requestAnimationFrame(() => drawing.get() || path.set(NO_PATH));
   };
 
-  const dropIfPinching = fingers => {
+  const dropIf = unwanted => {
     'worklet';
-    if (fingers > 1) {
+    if (unwanted) {
       drawing.set(false);
       path.set(NO_PATH);
     }
@@ -40,11 +40,11 @@ const usePen = ({enabled = true, onStroke, testID}) => {
     },
     onTouchesDown: ({numberOfTouches}) => {
       'worklet';
-      dropIfPinching(numberOfTouches);
+      dropIf(numberOfTouches > 1);
     },
     onUpdate: ({x, y, numberOfPointers}) => {
       'worklet';
-      dropIfPinching(numberOfPointers);
+      dropIf(numberOfPointers > 1);
       const drawn = points.get();
       const last = drawn[drawn.length - 1];
       if (
@@ -54,6 +54,11 @@ const usePen = ({enabled = true, onStroke, testID}) => {
         points.set(drawn.concat([[x, y]]));
         path.set(`${path.get()}L${x} ${y}`);
       }
+    },
+    // The system has taken the touch, as Android does for a swipe back from the edge.
+    onDeactivate: ({canceled}) => {
+      'worklet';
+      dropIf(canceled);
     },
     onFinalize: () => {
       'worklet';

@@ -80,7 +80,9 @@ const useMarkGestures = ({enabled, zoom, size, selected, ...handlers}) => {
     },
     onDeactivate: event => {
       'worklet';
-      if (grip.get()) {
+      if (event.canceled) {
+        scheduleOnRN(onDrag, null);
+      } else if (grip.get()) {
         scheduleOnRN(onDrop, dragTo(event));
       }
     },
