@@ -1,14 +1,14 @@
-import {KeyboardAvoidingView} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
+import AboveKeyboard from './AboveKeyboard';
 import styles from './styles';
 
 /** Keeps a screen clear of the notch, the home bar and the keyboard. */
 const Screen = ({children, style, ...props}) => (
-  <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+  <AboveKeyboard style={styles.screen}>
     <SafeAreaView style={[styles.screen, style]} {...props}>
       {children}
     </SafeAreaView>
-  </KeyboardAvoidingView>
+  </AboveKeyboard>
 );
 
 export default Screen;

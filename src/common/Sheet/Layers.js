@@ -5,8 +5,9 @@ import {
   useLayoutEffect,
   useState,
 } from 'react';
-import {Keyboard, KeyboardAvoidingView, Pressable, View} from 'react-native';
+import {Keyboard, Pressable, View} from 'react-native';
 import Modal from 'react-native-modal';
+import AboveKeyboard from '../Screen/AboveKeyboard';
 import styles from './styles';
 
 const LayersContext = createContext();
@@ -58,11 +59,9 @@ export const LayerHost = ({children}) => {
             onModalHide={() =>
               setLayers(all => all.filter(layer => layer.id !== id))
             }>
-            <KeyboardAvoidingView
-              behavior="padding"
-              style={[styles.stage, style]}>
+            <AboveKeyboard style={[styles.stage, style]}>
               {content}
-            </KeyboardAvoidingView>
+            </AboveKeyboard>
           </Modal>
         </Level>
       ))}
