@@ -1,6 +1,7 @@
 import {fromUint8Array, toUint8Array} from 'js-base64';
 import {Platform} from 'react-native';
 import RNFS from 'react-native-fs';
+import {cameraOpenedAt, isPhoto, SCANS_FOLDER} from './cameraVisit';
 import {APP_ID} from './identity';
 
 export const DATA_FOLDER = 'readyleaf';
@@ -68,8 +69,12 @@ const LEFTOVERS = Platform.select({
 });
 
 const clearTemporary = async () => {
+  const stranded = await cameraOpenedAt();
+  const waits = name => stranded && (isPhoto(name) || name === SCANS_FOLDER);
   for (const {folder, isCopy} of LEFTOVERS) {
-    const copies = (await entriesOf(folder)).filter(({name}) => isCopy(name));
+    const copies = (await entriesOf(folder)).filter(
+      ({name}) => isCopy(name) && !waits(name),
+    );
     // An entry that the system protects must not save the others.
     await Promise.allSettled(copies.map(({path}) => RNFS.unlink(path)));
   }

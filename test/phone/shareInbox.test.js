@@ -56,6 +56,56 @@ describe('on android', () => {
     ]);
   });
 
+  describe('after the app was killed behind the camera', () => {
+    const SCANS = 'mlkit_docscan_ui_client';
+    const PHOTO = 'rn_image_picker_lib_temp_';
+    const leave = (name, content) =>
+      put(`${phone.folders.cache}/${name}`, content);
+    const openForGood = (source, nativeCall) => {
+      nativeCall.mockReturnValue(new Promise(() => {}));
+      phone.device.sources[source]();
+      return settle();
+    };
+    const restart = async () => {
+      await phone.device.files.clearTemporary();
+      await subscribe();
+    };
+
+    test('scanned pages arrive once, in their order', async () => {
+      await openForGood('scan', phone.native.DocumentScanner.scanDocument);
+      leave(`${SCANS}/998.jpg`, 'first');
+      leave(`${SCANS}/1002.jpg`, 'second');
+      await restart();
+      leave(`${SCANS}/1002.jpg`, 'not released');
+      await restart();
+
+      expect(shares).toEqual([['null: first', 'null: second']]);
+      expect(fs.readdirSync(phone.folders.cache)).toEqual([]);
+    });
+
+    test('the photo arrives, but no older or empty one', async () => {
+      leave(`${PHOTO}old.jpg`, 'picked earlier');
+      fs.utimesSync(`${phone.folders.cache}/${PHOTO}old.jpg`, 1000, 1000);
+      await openForGood('takePhoto', phone.native.ImagePicker.launchCamera);
+      leave(`${PHOTO}cancelled.jpg`, '');
+      leave(`${PHOTO}new.jpg`, 'taken');
+      await restart();
+
+      expect(shares).toEqual([['null: taken']]);
+    });
+
+    test('a scan that had answered does not come again', async () => {
+      const scannedImages = [leave(`${SCANS}/1.jpg`)];
+      phone.native.DocumentScanner.scanDocument.mockResolvedValue({
+        scannedImages,
+      });
+      await phone.device.sources.scan();
+      await restart();
+
+      expect(shares).toEqual([]);
+    });
+  });
+
   test('the size is known before anything is copied', async () => {
     const onShare = jest.fn();
     send({...offer('big.pdf', 'big'), fileSize: 9e9});

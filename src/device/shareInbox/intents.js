@@ -1,6 +1,7 @@
 import {Mutex} from 'async-mutex';
 import ReceiveSharingIntent from 'react-native-receive-sharing-intent';
 import {fromProvider} from '../incomingFile';
+import {collectStrandedPictures} from './strandedPictures';
 
 const toIncoming = ({contentUri, fileName, fileSize}) =>
   fromProvider({uri: contentUri, name: fileName, size: fileSize});
@@ -13,6 +14,7 @@ export const watchIntents = onShare => {
   const turns = new Mutex();
   const deliver = incoming => turns.runExclusive(() => onShare(incoming));
 
+  collectStrandedPictures(deliver);
   ReceiveSharingIntent.getReceivedFiles(
     items => {
       if (items.length) {

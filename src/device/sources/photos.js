@@ -1,6 +1,7 @@
 import {Platform} from 'react-native';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import AppError from 'utils/AppError';
+import {visitCamera} from '../cameraVisit';
 import {toPath} from '../fileUri';
 import {fromCopy} from '../incomingFile';
 
@@ -38,6 +39,8 @@ export const pickPhotos = async () =>
 
 export const takePhoto = async () =>
   translate(
-    await launchCamera({mediaType: 'photo', presentationStyle: 'fullScreen'}),
+    await visitCamera(() =>
+      launchCamera({mediaType: 'photo', presentationStyle: 'fullScreen'}),
+    ),
     {permission: 'cameraDenied', camera_unavailable: 'cameraUnavailable'},
   );

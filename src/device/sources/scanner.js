@@ -1,5 +1,6 @@
 import DocumentScanner from 'react-native-document-scanner-plugin';
 import AppError from 'utils/AppError';
+import {visitCamera} from '../cameraVisit';
 import {toPath} from '../fileUri';
 import {fromCopy} from '../incomingFile';
 
@@ -8,9 +9,9 @@ const FAILED_WRITE = 'Unable to save scanned image';
 
 export const scan = async () => {
   try {
-    const {scannedImages = []} = await DocumentScanner.scanDocument({
-      croppedImageQuality: 95,
-    });
+    const {scannedImages = []} = await visitCamera(() =>
+      DocumentScanner.scanDocument({croppedImageQuality: 95}),
+    );
     return scannedImages.map(uri => fromCopy({path: toPath(uri)}));
   } catch (error) {
     throw error.message?.startsWith(FAILED_WRITE)
