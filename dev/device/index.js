@@ -11,10 +11,8 @@ import {sharer} from './sharer';
 import {sources} from './sources';
 import {captureView} from './views/captureView';
 import DatePicker from './views/DatePicker';
-import {createPdfView} from './views/PdfView';
+import PdfView from './views/PdfView';
 import StoredImage from './views/StoredImage';
-
-const pdfRenderer = createPdfRenderer(files);
 
 /** The browser's side of docs/device.md. */
 export default {
@@ -24,15 +22,10 @@ export default {
   shareInbox,
   permissions,
   images: createImages(files),
-  pdfRenderer,
+  pdfRenderer: createPdfRenderer(files),
   recognizer: createRecognizer(files),
   archive: createArchive(files),
   sharer,
   settings,
-  views: {
-    StoredImage,
-    PdfView: createPdfView(pdfRenderer),
-    DatePicker,
-    captureView,
-  },
+  views: {StoredImage, PdfView, DatePicker, captureView},
 };

@@ -15,8 +15,8 @@ const start = async () => {
   return {pdfjs, worker: new pdfjs.PDFWorker({port, verbosity: 0})};
 };
 
-/** Draws as Android does: the page itself, without its fields and their values. */
-export const createPdfRenderer = files => {
+/** By default it draws as Android does: the page itself, without its fields and their values. */
+export const createPdfRenderer = (files, {drawsFieldValues = false} = {}) => {
   const lock = new Mutex();
   let starting;
   let open = null;
@@ -51,7 +51,8 @@ export const createPdfRenderer = files => {
     await page.render({
       canvas,
       viewport: page.getViewport({scale}),
-      annotationMode: pdfjs.AnnotationMode.DISABLE,
+      annotationMode:
+        pdfjs.AnnotationMode[drawsFieldValues ? 'ENABLE' : 'DISABLE'],
       // Drawing for display waits for frames, which a hidden tab never gets.
       intent: 'print',
     }).promise;
@@ -60,7 +61,7 @@ export const createPdfRenderer = files => {
   };
 
   return {
-    drawsFieldValues: false,
+    drawsFieldValues,
 
     render: async (path, pageIndex, {longEdge}) => {
       clearTimeout(idleTimer);
