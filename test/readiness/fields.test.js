@@ -41,6 +41,9 @@ describe('printed fields', () => {
     ['Fax:        555 0100', []],
     ['Give us two key facts:\n1. Who', []],
     ['Phone: 555 0100', []],
+    ['Full name:        Ada Example', []],
+    ['Born:        01/02/1990', []],
+    ['Born:        DD / MM / YYYY', ['Born']],
     ['Name:\n\nFor office use only\nReceived by: ________', ['Name']],
   ])('%j', (text, labels) => {
     expect(labelsOf(fieldsIn(text))).toEqual(labels);

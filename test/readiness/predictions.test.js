@@ -51,12 +51,39 @@ describe('likelihood', () => {
     ['Send a drawing or a receipt.', 'possible'],
     ['You must send:\n• If you paid, a receipt', 'likely'],
     ['You must send:\n• If you paid, include a receipt.', 'possible'],
+    ['Send a receipt if required.', 'likely'],
     ['You may include a receipt.', 'possible'],
     ['If you paid, attach a receipt.', 'likely'],
     ['If you paid, you must send a receipt.', 'likely'],
+    ['In case of loss, send a receipt.', 'possible'],
+    ['Should you pay, send a receipt.', 'possible'],
+    ['Either call or (b) send a receipt.', 'possible'],
+    ['For costs other than fares, send a receipt.', 'possible'],
+    ['Send a receipt (applicable to fares).', 'possible'],
+    ['Did you pay? Send a receipt.', 'possible'],
+    ['Yes - send a receipt.', 'possible'],
+    ['New members only\n\nSend a receipt.', 'possible'],
+    ['Complete only if you paid.\n\nSend a receipt.', 'possible'],
+    ['Fill in this section if you paid.\n\nSend a receipt.', 'possible'],
+    ['Only complete this after a loss.\n\nSend a receipt.', 'possible'],
+    ['Part 3 (optional)\n\nSend a receipt.', 'possible'],
+    ['New members only\n\nSection 4\n\nSend a receipt.', 'likely'],
+    ['New members only\n\nAttach a receipt.', 'likely'],
+    ['How do I claim? Send a receipt.', 'likely'],
     ['A receipt helps. Send the invoice.', 'likely'],
   ])('%s', (text, likelihood) => {
     expect(predicted(text).receipt).toBe(likelihood);
+  });
+
+  test.each([
+    'Patient/Guardian signature: ________',
+    'For those younger than 18.\nGuardian signature: ________',
+    'I am 18 years or older.\nGuardian signature: ________',
+    'Sign this part if you are away.\nWitness: ________',
+    'It may be signed with a mark.\nWitness: ________',
+    'Do this when applying by mail.\nWitness: ________',
+  ])('%j is a line for some people only', text => {
+    expect(Object.values(predicted(text))).toEqual(['possible']);
   });
 
   test('a line to sign on is an order, unless it is only for some people', () => {
@@ -109,7 +136,7 @@ describe('lists', () => {
     ['refused', 'Do not send:\n• Receipts\n• Photo ID'],
     ['choices', 'Reason for asking:\n☐ Passport\n☐ Driving licence'],
     ['details', 'Provide the following information:\n• Passport\n• Phone'],
-    ['past the end', '1. Please send:\n  • A drawing\n2. Passport'],
+    ['past the end', '1. Please send:\n  • A reply\n2. Passport'],
   ])('items that nothing asks for: %s', (_, text) => {
     expect(predicted(text)).toEqual({});
   });

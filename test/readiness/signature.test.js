@@ -12,6 +12,12 @@ test.each([
   ['Design and assign it.', false],
   ['Date of first signs', false],
   ['Signs and symptoms', false],
+  ['Symptoms and signs', false],
+  ['Vital signs', false],
+  ['Call at the first sign.', false],
+  ['List signs of wear.', false],
+  ['Any sign of illness?', false],
+
   ['Sign up for our news.', false],
   ['Sign in to your account.', false],
   ['We offer sign language.', false],

@@ -12,6 +12,10 @@ const LABEL_ENDING_LIKE_ONE = /^(?:\S+ )?(?:to|at|of|notes)\W*$/i;
 const OFFERS_CHOICES =
   /\b(?:following|tick|(?:check|select|circle|choose) (?:one|all|only|the|any))\b/i;
 const SENDS_TO = /\b(?:mail|send|return|submit|fax|email) to\W*$/i;
+const PHONE_NUMBER = /^[\d(+][\d(). -]{6}/;
+const VALUE = /\d\d|\S \S/;
+const HINT =
+  /[:_(?]|\.{3}|(?:^|\D)\/|\b(?:dd|mm|yy|yyyy|first|last|name|date|code|number|no|20)\b/i;
 
 const RIGHT_MARGIN = 0.92;
 const NARROWEST_BLANK = 0.03;
@@ -88,11 +92,13 @@ const ruledFields = (line, before, nextRow) => {
 };
 
 /** Whether the text beside a label is its own blank, its tick boxes or its printed value. */
-const leavesNoBlank = ({text}, gap) =>
+const leavesNoBlank = ([{text}, further], gap) =>
   gap < NARROWEST_BLANK ||
   STARTS_WITH_BLANK.test(text) ||
   STARTS_WITH_BOX.test(text) ||
-  (gap < VALUE_DISTANCE && /^[\d(+][\d(). -]{6}/.test(text));
+  (gap < VALUE_DISTANCE &&
+    (PHONE_NUMBER.test(text) ||
+      (!further && VALUE.test(text) && !HINT.test(text))));
 
 const headsList = (label, below) =>
   Boolean(below) &&
@@ -100,7 +106,8 @@ const headsList = (label, below) =>
   (markerOf(below.text)?.style === 'bullet' || /^\(?[1a][.)]/.test(below.text));
 
 /** A label whose blank is empty space, or a rule that is not in the text. */
-const colonField = (line, from, next, nextRow) => {
+const colonField = (line, from, beside, nextRow) => {
+  const [next] = beside;
   const {text, box} = line;
   const label = lastSentence(text.slice(from));
   if (
@@ -115,7 +122,7 @@ const colonField = (line, from, next, nextRow) => {
     ? next.box.x
     : Math.min(1, Math.max(RIGHT_MARGIN, start + 2 * NARROWEST_BLANK));
   const isAnsweredElsewhere = next
-    ? leavesNoBlank(next, end - start)
+    ? leavesNoBlank(beside, end - start)
     : headsList(label, lineBelow(box, nextRow));
   return isAnsweredElsewhere
     ? null
@@ -151,7 +158,12 @@ export const findPrintedFields = rows =>
       }
       const nextRow = rows[rowIndex + 1];
       const {fields, rest} = ruledFields(line, row[index - 1], nextRow);
-      const last = colonField(line, rest, row[index + 1], nextRow);
+      const last = colonField(
+        line,
+        rest,
+        row.slice(index + 1, index + 3),
+        nextRow,
+      );
       return last ? [...fields, last] : fields;
     }),
   );

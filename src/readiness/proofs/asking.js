@@ -5,9 +5,9 @@ const REACH_FORWARD = {send: 18, copy: 5, need: 4};
 const REACH_BACK = {sent: 12, copy: 0, need: 1};
 const LONGEST_NOUN_PHRASE = 7;
 
-// "Payment" turns up in every sort of sentence, so its cue must stand nearer.
+// "Payment" and "letter" turn up in every sort of sentence, so their cue must stand nearer.
 const distanceFactor = ({role, kind}) =>
-  role === 'loose' && kind === 'payment_proof' ? 3 : 1;
+  role === 'vague' || (role === 'loose' && kind === 'payment_proof') ? 3 : 1;
 
 /** In "the name on your passport", nothing can be asking for the passport. */
 const isAfterPreposition = ({words, text, hits}, hit) => {
@@ -18,12 +18,12 @@ const isAfterPreposition = ({words, text, hits}, hit) => {
     if (
       isParted ||
       GRAMMAR.joiners.has(words[at].stem) ||
-      hits.some(cue => cue.role === 'send' && cue.from === at)
+      hits.some(cue => cue.role === 'send' && cue.from <= at && cue.to >= at)
     ) {
       return false;
     }
     if (GRAMMAR.prepositions.has(stem)) {
-      return !hits.some(cue => cue.role === 'send' && cue.to === at);
+      return true;
     }
     if (GRAMMAR.determiners.has(words[at].stem) && stem !== 'of') {
       return false;
@@ -31,6 +31,22 @@ const isAfterPreposition = ({words, text, hits}, hit) => {
   }
   return false;
 };
+
+const isOrder = ({role}) => role === 'send' || role === 'sent';
+
+/** "Need to renew your licence" and "Do you need a licence?" ask for none. */
+const needsSomethingElse = (cue, hit, {words, text}) =>
+  cue.role === 'need' &&
+  (text.endsWith('?') ||
+    (cue.to <= hit.from &&
+      words[cue.to].stem === 'to' &&
+      !GRAMMAR.wanting.has(words[cue.to + 1]?.stem)));
+
+const canAsk = (cue, hit, sentence) =>
+  isOrder(cue) ||
+  (cue.role in REACH_FORWARD &&
+    hit.role !== 'vague' &&
+    !needsSomethingElse(cue, hit, sentence));
 
 const closeness = (hit, cue) => {
   if (
@@ -44,7 +60,7 @@ const closeness = (hit, cue) => {
   const reach = (isForward ? REACH_FORWARD : REACH_BACK)[cue.role];
   const gap = Math.max(0, isForward ? hit.from - cue.to : cue.from - hit.to);
   const distance = gap * distanceFactor(hit);
-  const weight = cue.role === 'send' || cue.role === 'sent' ? 1 : 0.5;
+  const weight = isOrder(cue) ? 1 : 0.5;
   return distance <= reach ? weight * (1 - distance / (reach + 1)) : 0;
 };
 
@@ -57,7 +73,8 @@ export const howAsked = (hit, sentence, isListed) => {
     return 0;
   }
   return sentence.hits.reduce(
-    (best, cue) => Math.max(best, closeness(hit, cue)),
+    (best, cue) =>
+      canAsk(cue, hit, sentence) ? Math.max(best, closeness(hit, cue)) : best,
     isAct || isListed ? BY_FORM_ALONE : 0,
   );
 };

@@ -4,6 +4,7 @@ import {boxesOf, toSentences} from '../text/sentences';
 import {readWording} from '../text/wording';
 import {judge} from './judge';
 import {findHeadings} from './lists';
+import {readSurroundings} from './surroundings';
 
 const WORDS_ON_A_DENSE_PAGE = 80;
 const SENTENCES_ON_A_DENSE_PAGE = 8;
@@ -53,6 +54,7 @@ const describePage = sentences => {
   );
   return {
     isDense,
+    isClaim: isDense && isHeadedSo,
     paysOut: isDense && (isHeadedSo || payouts.length >= 3),
     says: sentences.reduce((all, {says}) => Object.assign(all, says), {}),
   };
@@ -67,13 +69,16 @@ const mentionsIn = (sentence, heading, page) => {
   const {text, words} = sentence;
   const quote = tidy(text);
   const inQuote = at => (quote === text ? at : tidy(text.slice(0, at)).length);
-  const proofs = found.map(({kind, likelihood, rank, from, to}) => ({
-    kind,
-    likelihood,
-    rank,
-    start: inQuote(words[from].start),
-    end: inQuote(words[to - 1].end),
-  }));
+  const proofs = found.map(
+    ({kind, likelihood, rank, from, to, unlessClaim}) => ({
+      kind,
+      likelihood,
+      rank,
+      start: inQuote(words[from].start),
+      end: inQuote(words[to - 1].end),
+      ...(unlessClaim && {unlessClaim}),
+    }),
+  );
   return [{sentence: quote, boxes: boxesOf(sentence), proofs}];
 };
 
@@ -122,8 +127,10 @@ const findRunOn = (sentences, page) => {
 /**
  * The proofs that a page mentions. `openList` is the heading of a list that
  * reaches the foot of the page; the next page's `runOn` counts only after one.
+ * `isClaim` says that the page is headed as one, so that the form takes no fee.
  */
 export const findMentions = sentences => {
+  readSurroundings(sentences);
   const page = describePage(sentences);
   const {headings, openList} = findHeadings(sentences);
   const readings = sentences
@@ -144,6 +151,7 @@ export const findMentions = sentences => {
       ? {quote: quoteHeading(openList.heading), marker: openList.marker ?? null}
       : null,
     runOn: findRunOn(sentences, page),
+    isClaim: page.isClaim,
   };
 };
 

@@ -1,9 +1,10 @@
 import {GRAMMAR} from '../rules/cues';
 import {SIGNERS} from '../rules/signers';
 import {howAsked} from './asking';
-import {isFee, isSilenced} from './silence';
+import {isFee, isSilenced, mayBePayout} from './silence';
 
 const SUPPORTING = 'supporting_attachment';
+const NEEDS_ASKING = new Set(['paper', 'vague', 'money']);
 
 // A rank orders the evidence. Likelihood outweighs all the rest together.
 const MERIT = {likely: 100, asked: 20, exactName: 8, unconditional: 4};
@@ -71,8 +72,9 @@ const rankOf = ({hit, likelihood, asked, says, length}) =>
   );
 
 /**
- * The proofs that one sentence asks for, as `{kind, likelihood, rank, from, to}`,
- * at most one of each kind. `heading` heads the list that the sentence is in.
+ * The proofs that one sentence asks for, at most one of each kind, as
+ * `{kind, likelihood, rank, from, to, unlessClaim}`. `heading` heads the list that
+ * the sentence is in.
  */
 export const judge = (sentence, heading, page) => {
   const {hits, words} = sentence;
@@ -97,9 +99,8 @@ export const judge = (sentence, heading, page) => {
     const {role, from, to} = hit;
     const asked = howAsked(hit, sentence, isListed);
     const isAsked = asked > 0;
-    const needsAsking = role === 'paper' || role === 'money';
     if (
-      (needsAsking && !isAsked) ||
+      (NEEDS_ASKING.has(role) && !isAsked) ||
       isSilenced({hit, sentence, heading, isAsked, page})
     ) {
       return;
@@ -107,10 +108,13 @@ export const judge = (sentence, heading, page) => {
     const likelihood = likelihoodOf({hit, sentence, says, isListed, page});
     const rank = rankOf({hit, likelihood, asked, says, length: words.length});
     const isAttached = isPaper(hit) && isAsked && !says.later;
+    const unlessClaim = mayBePayout(hit, sentence);
     const kinds = isAttached ? [hit.kind, SUPPORTING] : [hit.kind];
     kinds
       .filter(kind => rank > (best.get(kind)?.rank ?? 0))
-      .forEach(kind => best.set(kind, {kind, likelihood, rank, from, to}));
+      .forEach(kind =>
+        best.set(kind, {kind, likelihood, rank, from, to, unlessClaim}),
+      );
   });
   return [...best.values()];
 };

@@ -26,6 +26,7 @@ const fromPages = pages =>
     source: 'page',
     pageId: id,
     page: index + 1,
+    isClaim: pages[0].findings?.isClaim,
     mentions: findings
       ? mentionsOn(findings, pages[index - 1]?.findings?.openList)
       : [],
@@ -81,9 +82,11 @@ export const predict = (form, ocrState) => {
     fromCategory(form.category),
   ].forEach(place =>
     place.mentions.forEach(mention =>
-      mention.proofs.forEach(proof =>
-        found.push({place, mention, proof, order: found.length}),
-      ),
+      mention.proofs
+        .filter(proof => !(proof.unlessClaim && place.isClaim))
+        .forEach(proof =>
+          found.push({place, mention, proof, order: found.length}),
+        ),
     ),
   );
 

@@ -35,6 +35,7 @@ const isRefused = ({hit, sentence}) => {
   const refusesNext = cue =>
     cue.role === 'refuseNext' &&
     cue.from <= hit.from &&
+    !(hit.role === 'act' && cue.from === hit.from) &&
     inOneClause(sentence, cue, hit);
   const refusesPrevious = cue =>
     cue.role === 'refusePrevious' &&
@@ -66,6 +67,7 @@ const isInRefusedList = ({sentence, heading}) =>
 const asksForDetail = ({hit, sentence}) => {
   if (
     hit.role === 'act' ||
+    sentence.words[hit.from].stem === 'proof' ||
     sentence.hits.some(cue => cue.role === 'send' && cue.from === hit.from)
   ) {
     return false;
@@ -105,8 +107,23 @@ const isForLater = ({hit, sentence: {says}, heading}) =>
 export const isFee = ({kind, role}) =>
   kind === 'payment_proof' && role !== 'named' && role !== 'paper';
 
+/** Money that, on a claim, goes to the user instead. */
+export const mayBePayout = (hit, {says}) => isFee(hit) && !says.firm;
+
 const isPaidToUser = ({hit, sentence, page}) =>
-  isFee(hit) && page.paysOut && !sentence.says.firm;
+  page.paysOut && mayBePayout(hit, sentence);
+
+const isBilledLater = ({hit, sentence, page}) =>
+  page.says.billing && isFee(hit) && !sentence.says.firm;
+
+const hasNothingToPay = ({hit, page}) =>
+  hit.role === 'way' && !page.says.charge;
+
+const isPromisedFee = ({hit, sentence: {says}}) =>
+  hit.role === 'money' && says.promise && !says.send && !says.sent;
+
+const isDoneByIssuer = ({hit, sentence: {says}}) =>
+  says.issuerWill && !says.need && hit.role !== 'named' && hit.role !== 'act';
 
 const isBulleted = ({paragraph, words, hasBlank}) =>
   paragraph.marker === 'bullet' &&
@@ -134,6 +151,10 @@ const EXCEPTIONS = [
   asksForDetail,
   isAboutSomethingElse,
   isPaidToUser,
+  isBilledLater,
+  hasNothingToPay,
+  isPromisedFee,
+  isDoneByIssuer,
   isSpareSheet,
   isBoilerplate,
   isForLater,

@@ -1,6 +1,8 @@
 /* How forms ask. text/phrases.js gives the notation. */
+import {PARENT} from './terms';
+
 const THING =
-  'a|an|the|your|this|these|one|two|all|any|original|valid|current|proof|copy|completed|it|them|form|application|payment|check|cheque|photo|id|evidence|receipt';
+  'a|an|the|your|this|these|one|two|all|any|original|valid|current|proof|copy|completed|it|them|form|application|payment|check|cheque|photo|id|evidence|receipt|invoice|document|documentation|supporting|itemized|itemised|certified|recent';
 const FORM = 'form|application|claim|request|registration|petition|submission';
 
 export const CUES = {
@@ -20,14 +22,23 @@ export const CUES = {
     `${FORM} with`,
     'have|has you? attached|enclosed|included',
     '^ tape|clip',
-    'i|we have provided|submitted',
+    'i|we have provided|submitted|included',
     'attached|enclosed is|are|please|herewith|find',
+    'bring|send|turn|hand|mail in',
+    'give|hand your',
+    'please have your',
+    'production|submission|presentation of',
+    'verification of original',
+    'substantiated|evidenced|documented by|with',
+    'by sending|submitting|presenting|uploading',
+    'not|dont forget your|the',
   ],
 
   /** Asks for the papers that came before. */
   sent: [
     'be|is|are also|hereby? submitted|provided|included|sent|presented|produced|furnished|uploaded|supplied|shown|lodged',
     'attached|enclosed',
+    'must|should be stapled|taped|scanned|emailed|mailed|faxed|forwarded|affixed|pasted',
     'must|should|to accompany',
     'along|together with',
     `with this|your|the completed? ${FORM}`,
@@ -40,6 +51,7 @@ export const CUES = {
   need: [
     'need|needed|required|require|mandatory|compulsory',
     'must have|be|show|list|contain',
+    'from|for|of ... is|are required|needed',
     'no|not|cannot|denied|rejected|returned|delayed ... without',
     'without ... not|cannot|denied|rejected|returned|delayed',
   ],
@@ -49,6 +61,7 @@ export const CUES = {
     'please|kindly|should|shall also? sign|pay|initial|make|have|obtain',
     '^ sign|pay|make|initial|have|ask|obtain',
     'to be .. signed|completed|filled',
+    'should be made|paid',
   ],
 
   condition: [
@@ -56,6 +69,7 @@ export const CUES = {
     'where|when|as|wherever applicable|appropriate|necessary|relevant|needed|available',
     'in the? case|event of|that',
     'should you',
+    '^ yes',
     'or 2|b',
     'other than',
     'applicable only|for|to',
@@ -63,11 +77,26 @@ export const CUES = {
     '^ for .. only',
   ],
 
+  /** Opens a question whose answer decides whether the next sentence applies. */
+  yesOrNo: ['^ do|does|did|is|are|was|were|has|have|will'],
+
+  /** Heads a part that only some applicants fill in. */
+  forSome: [
+    'complete|completed|fill|filled ... only if|when|where',
+    'complete|fill in|out? this section|part if',
+    'only complete|fill',
+    '^ section|part|step|option ... optional|applicable ^',
+    'applicant|member|student|resident|minor|claim|renewal only ^',
+  ],
+
   /** Shows that only some applicants need a parent. */
   'sometimes:guardian_signature': [
     'under|below .. 16|18|19|21|eighteen',
     'if|for .. minor',
     'less|younger than 18',
+    `patient|participant|member|client|applicant|self or? legal? ${PARENT}`,
+    `signature or .. ${PARENT}`,
+    '18 year? of? age? or|and older|over',
   ],
 
   /** Shows that only some applicants need a witness. */
@@ -75,6 +104,7 @@ export const CUES = {
     'cannot|unable|cant to? sign',
     'complete|sign this section|part|page only? if',
     'signed|sign by|with a|an? mark|x',
+    'if|when ... by mail',
   ],
 
   /** Points on to a list. */
@@ -94,7 +124,7 @@ export const CUES = {
     'required|supporting|necessary|acceptable|accepted|mandatory document|documentation|attachment|material|item',
     'document|documentation|attachment|item required|needed|enclosed|attached|submitted',
     'document|certificate|item to be? submit|submitted|attach|attached|enclose|enclosed|bring|produced|provide',
-    'list of document',
+    'list of . document',
     'document list',
     'what .. to bring|send|submit|include',
     'application|admission|document|documentation|submission requirement',
@@ -112,5 +142,6 @@ export const GRAMMAR = {
     'for in on upon to from at by about regarding after before showing listing stating itemizing',
   ),
   determiners: setOf('a an the your my our their his her any all each one two'),
+  wanting: setOf('see have obtain get view copy verify pay be'),
   joiners: setOf('and or with plus including as'),
 };

@@ -17,16 +17,27 @@ export const EXCEPTIONS = {
     'upon|on|after|in|before|from|pending receipt',
     'prior to receipt',
     'acknowledge|acknowledged|acknowledging|confirm the? receipt',
-    'receipt of|by',
+    'receipt of|by|confirmation',
     'return|read|delivery|gross|tax|business|temporary receipt',
     'we|will .. send|issue|provide|email|mail|receive you? a|an|the|your? receipt|invoice|copy?',
     'receipt|invoice will be issued|sent|emailed|mailed|provided|given',
+    'receipt|invoice is|are issued|sent|emailed|mailed',
+    'is not? your|an receipt|invoice ^',
+    'is|as your receipt',
+    'receipt|invoice will|to follow',
+    'invoice me|us',
+    'be invoiced',
+    'send|mail|email invoice to ^',
     // Money that is not paid with the form.
     'monthly|weekly|loan|mortgage|rent|house|car|support|benefit|insurance|pension|annuity|disability|interest|assistance|alimony|tax|rebate|claim|non|co|late|over|down|future|advance|lump|sum|direct|electronic|stop payment',
     'responsible|responsibility|liable .. for .. payment',
     'receive|receiving|received|request|requesting|authorize|authorise|assign|delay|deny|obtain|issue|withhold .. payment',
     'treatment payment',
     'no refund',
+    'guarantee|term of payment',
+    'detail|day|week|approved|approval for payment',
+    'payment ... time of service|visit|treatment',
+    'payment is|are made every|weekly|monthly|by|to|within',
     'a|the|your|and|by|with background|credit|record|police|reference check',
     'a|the|and check box|mark|the|all|one|that|if|your',
     // Names that only look like papers.
@@ -40,6 +51,19 @@ export const EXCEPTIONS = {
     'change|update .. id|identity document',
     'photo|photograph release|consent|permission|policy',
     'file|filed|filing .. tax return',
+    'identification of',
+    'evidence of identification which',
+    'send|mail|email|give you',
+    'this letter|lease|estimate',
+    'prescription medicine|medication|drug',
+    'prescription and|or over|non',
+    'match|matches|appear|shown|printed .. your photo? id',
+    'appear|shown|printed on your .. identity document',
+    'send|release|transfer|forward my|our medical|dental|health? record',
+    'copy of .. can|may be obtained|downloaded|found|viewed',
+    'number|no of certified? copy',
+    'witness to|of the? accident|incident',
+    'name of witness to|of the? accident|incident',
     // Verbs that order no paper.
     `provide|include|submit|supply|furnish|send us|with? with? ${QUALIFIER}? ${QUALIFIER}? ${QUALIFIER}? ${FACTS}`,
     `provide|include|submit a|an ${QUALIFIER}? explanation`,
@@ -49,6 +73,9 @@ export const EXCEPTIONS = {
     'yes no',
     'if|sl|sr|serial no',
     'if|as|where|when required',
+    'will be sent|provided|mailed',
+    'liability .. attach',
+    'tag|decal|sticker|permit must|should|shall be attached',
     // Signs that are no signatures.
     'sign|signs|signed|signing up|out|language|onto|into',
     'sign|signed|signing in to|at|sheet|with|using',
@@ -59,6 +86,7 @@ export const EXCEPTIONS = {
     'symptom and|or? signs',
     'signs of',
     'sign of illness|infection|injury|damage|abuse|distress|a|an',
+    'parent|guardian .. sign .. in and|or out',
   ],
 
   /** Straight after a paper's name, asks for a fact from it instead. */
@@ -73,6 +101,7 @@ export const EXCEPTIONS = {
     'cannot|cant accept',
     'no .. is|are? required|needed|necessary',
     'no fee|payment|receipt|charge|document',
+    'no credit|deposit .. statement|slip',
     '^ keep|retain|save',
     'should|must|to|please also|always? keep|retain',
     'unacceptable',
@@ -86,7 +115,7 @@ export const EXCEPTIONS = {
     'is|are waived|insufficient|unacceptable|unnecessary',
   ],
   /** Ends the reach of a refusal. */
-  turn: ['but|instead|however|please|only|just'],
+  turn: ['but|instead|however|please|only|just', `and ${SEND}`],
   /** Turns a refusal into a demand. */
   without: [
     'without|unless',
@@ -115,6 +144,7 @@ export const EXCEPTIONS = {
     'i|we hereby? authorize|authorise',
     'i|we will|may be required',
     'i|we agree that',
+    'if|when|once hired',
   ],
 
   boilerplate: [
@@ -134,8 +164,23 @@ export const EXCEPTIONS = {
     'i|we .. agree|understand|certify|declare|undertake|promise|acknowledge|confirm|accept|will|shall',
   ],
 
+  /** What the issuer will do, which asks for nothing unless it speaks of a need. */
+  issuerWill: ['^ we will|shall'],
+
   /** On a page that speaks of these, a passing "payment" is made to the user. */
   income: ['claim|refund|beneficiary|benefit|income|loan|salary|wage'],
+  /** A page with one of these tells how a clinic bills, and takes no fee with the form. */
+  billing: [
+    'missed|broken appointment',
+    'no show fee',
+    'copay|copayment',
+    'your insurance company|carrier',
+    'time of service',
+  ],
+  /** A page that names one of these takes money from the user. */
+  charge: [
+    'membership|registration|entry|application|annual|course|permit fee|dues|subscription',
+  ],
   /** A page that is about these takes no fee: its cheques go to the user. */
   payout: [
     'reimbursement|reimbursed|rebate|payee|claimant',
@@ -153,10 +198,20 @@ export const EXCEPTIONS = {
     'payment|check|cheque will|shall be made|issued|sent|mailed|paid|deposited|credited',
     'payment .. to you|me',
     'check .. bank statement',
-    'direct deposit|credit',
+    'void|voided',
+    'direct deposit',
+    'late fee',
+    'charge you',
+    'past due',
+    'collection',
+  ],
+  'not:signed_supporting_page': [
+    'completed|filled .. by the? patient|applicant|member|claimant|insured .. or',
+    'amendment|correction|alteration ... countersigned',
   ],
   'not:guardian_signature': [
     'pet parent',
+    'no one under 18',
     'children|dependent|dependant|beneficiary|occupant|sibling|people|nominee|household|number ... under 18',
   ],
 };

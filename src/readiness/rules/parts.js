@@ -22,6 +22,8 @@ export const PARTS = {
     '^ section|part|step 1|2|3|4|5|6|7|8|9|a|b|c|d|e|f|i|ii|iii|iv|v|vi',
     '^ applicant|personal|student|patient|your|child|member information|detail',
     '^ declaration|instruction',
+    '^ applicant|patient|parent .. signature ^',
+    '^ signature of the? applicant|patient|parent',
     'completed|filled in|up|out? by the? applicant|parent|candidate|student',
   ],
 };

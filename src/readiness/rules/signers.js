@@ -1,5 +1,6 @@
 /* Signatures that someone other than the applicant gives. papers.js explains the groups. */
-const PARENT = 'parent|guardian|carer|caregiver|mother|father|parental';
+import {PARENT} from './terms';
+
 const SIGNATURE = 'signature|sign|sig';
 const CHILD = 'child|children|son|daughter|ward|minor';
 const CONSENT = 'consent|permission|authorization|authorisation|approval';
@@ -7,12 +8,14 @@ const STATEMENT = 'declaration|undertaking|certification|attestation';
 const A = 'a|an|the|your|their|his|her|my|one|both|each';
 
 const CLINICIAN =
-  'doctor|physician|practitioner|dentist|prescriber|veterinarian|vet|gp|optometrist|pharmacist|therapist|surgeon|provider|examiner|psychologist|clinician';
+  'doctor|physician|practitioner|dentist|prescriber|veterinarian|vet|gp|optometrist|pharmacist|therapist|surgeon|provider|examiner|psychologist|clinician|pediatrician|paediatrician|psychiatrist|midwife|veterinary';
 const OFFICIAL =
-  'employer|supervisor|principal|headteacher|headmaster|teacher|counselor|counsellor|advisor|adviser|dean|landlord|manager|hod|leader|scoutmaster|pastor|priest';
+  'employer|supervisor|principal|headteacher|headmaster|teacher|counselor|counsellor|advisor|adviser|dean|landlord|manager|hod|leader|scoutmaster|pastor|priest|coach|installer|caseworker|headmistress|professor';
 const BACKER =
   'witness|notary|guarantor|cosigner|surety|referee|sponsor|countersignatory|introducer|proposer|seconder|certifier';
 const OTHER = `${CLINICIAN}|${OFFICIAL}|${BACKER}`;
+const OFFICE_HOLDER =
+  'gazetted|medical|health|healthcare|school|department|dept|budget|social|case officer|official|professional|chair|head|holder|worker';
 const SIGNED_PAPER =
   'declaration|statement|letter|affidavit|consent|authorization|authorisation|waiver|release|attestation|undertaking|note|agreement|certification';
 
@@ -20,7 +23,7 @@ export const SIGNERS = {
   guardian_signature: {
     loose: ['under 18'],
     act: [
-      `${PARENT} ${SIGNATURE}|initial`,
+      `${PARENT} 1|2? ${SIGNATURE}|initial`,
       `${PARENT} or|and .. signature`,
       `${PARENT} name and? signature`,
       `${SIGNATURE} of|by|from .. ${PARENT}`,
@@ -38,8 +41,18 @@ export const SIGNERS = {
       `i|we . agree|happy|willing to|for my|our ${CHILD}`,
       `i|we .. the|a undersigned|legal? ${PARENT} .. of`,
       `undersigned ${PARENT}`,
+      `^ i|we ${PARENT} .. of`,
+      `^ ${PARENT} .. if .. under .. 18 ^`,
       `am|are the legal? ${PARENT} .. of`,
       `as the|a? legal? ${PARENT} ... i|we`,
+      `signature .. or ${A}? legal? ${PARENT}`,
+      'signature ... if .. minor',
+      'signature ... if .. under .. 18',
+      `signature .. thumb impression of .. ${PARENT}`,
+      `${CONSENT} for|to the above|below? named|mentioned? ${CHILD}|student|pupil|camper|youth`,
+      `give|grant my|our? ${CONSENT} for to attend|participate|take|go|travel`,
+      `i|we .. like|want|wish my|our ${CHILD} to`,
+      `^ my|our ${CHILD} . may`,
     ],
   },
 
@@ -56,7 +69,13 @@ export const SIGNERS = {
       'an|original affidavit',
       '^ affidavit',
       'affidavit from|signed',
-      'attestation',
+      'attestation form|letter|from',
+      'employment|employer|signed attestation',
+      'noc',
+      `written ${CONSENT} from|of .. ${OTHER}|owner`,
+      `reference|referral from .. ${OTHER}`,
+      'signed code of conduct',
+      'two|three|2|3 recommendation',
       'statutory declaration',
       `letter of ${CONSENT}|support|authority|undertaking`,
       'consent|permission|authorization|authorisation letter',
@@ -79,10 +98,11 @@ export const SIGNERS = {
       `signed|countersigned|certified|endorsed|witnessed|completed|filled .. by .. ${OTHER}|hospital`,
       `${OTHER} .. must|should .. sign|countersign`,
       `${OTHER} . to sign|countersign|complete`,
-      `have|ask ${A} .. ${OTHER} .. sign|complete|fill`,
+      `have|ask|get ${A} .. ${OTHER} .. sign|complete|fill`,
       `${STATEMENT} of|by the? ${OTHER}`,
       `${CLINICIAN}|employer ${STATEMENT}`,
-      `presence|front of ${A}|two? .. witness|notary`,
+      `presence|front of ${A}|two? .. witness|witnesses|notary`,
+      'signature of . witnesses',
       '^ witness 1|2|name? ^',
       'witnessed by',
       '^ seconded by',
@@ -94,8 +114,33 @@ export const SIGNERS = {
       'my commission expires',
       'justice of the peace',
       'commissioner for|of oath',
+      `attending ${CLINICIAN} statement|report`,
+      'signatory of the? employer',
+      'proposed|seconded|recommended by signature',
+      'co signer|maker signature',
+      'signature of the? co signer|maker',
+      'committee chair|chairperson signature',
+      `${OFFICE_HOLDER} signature`,
+      `signature of .. ${OFFICE_HOLDER}`,
+      `signed|certified|attested|completed .. by .. ${OFFICE_HOLDER}`,
+      'signed|certified|attested|completed .. by the? head of',
+      `get|have|ask ${A} ${OFFICE_HOLDER} to? sign|complete`,
+      'spouse|spousal consent',
+      'medallion stamp|signature|guarantee',
+      'signed .. in the presence of',
+      '^ supervisor|manager|advisor|adviser|principal approval ^',
     ],
   },
+};
+
+/** A person named alone, who is a signer when a bare "Signature" stands beside them. */
+export const SIGNER_CAPTIONS = {
+  bareLine: ['^ signature|signed|sign here? and? date? ^'],
+  'signer:guardian_signature': [
+    `^ ${PARENT} or? legal? ${PARENT}? full|printed? name? print|printed? ^`,
+    `^ name of ${PARENT} .. ^`,
+  ],
+  'signer:signed_supporting_page': [`^ ${BACKER}|principal|supervisor name? ^`],
 };
 
 /** The word "sign" in the sense that makes a signature expected. */

@@ -7,7 +7,7 @@ export const BULLET = `[${BULLETS}]|\\[\\s?[xX_]?\\s?\\]`;
 
 // OCR reads a bullet or a tick box as a stray letter or sign.
 const MISREAD_BULLET =
-  '(?:[-–—*+>«»©®¢°=~|§¨]{1,2}|[eoq0]|[[(]?[clo01]?[\\]j])(?:\\s|$)';
+  '(?:[-–—*+>«»©®¢°=~|§¨]{1,2}|[deoq0]|[[(]?[clo01]?[\\]j])(?:\\s|$)';
 
 const MARKERS = [
   ['number', /^\(?\d{1,2}[.)](?!\d+\b)\s*/],

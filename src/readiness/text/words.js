@@ -3,6 +3,7 @@ const MISREAD_I =
   /\|(?= (?:am|have|must|will|agree|hereby|give|under|certif|authori))/gi;
 const WORD =
   /parent(?=.?guardian)|(?:[a-z]\.){2,4}|[a-z\d\u00c0-\u024f]+(?:['’ʼ`][a-z]{1,2}\b|\(e?s\))?|[$£€₹#&]/gi;
+const WEB_ADDRESS = /^\(?(?:https?:|www\.)/i;
 const SYMBOLS = {
   '£': '$',
   '€': '$',
@@ -109,6 +110,9 @@ export const createWordReader = vocabulary => {
   };
 
   const wordsIn = chunk => {
+    if (WEB_ADDRESS.test(chunk)) {
+      return [];
+    }
     let end = 0;
     return (chunk.match(WORD) ?? []).map(word => {
       const start = chunk.indexOf(word, end);
