@@ -1,3 +1,4 @@
+import {PDFDocument, PDFString} from 'pdf-lib';
 import {NO_CHANGES, withFine, withMark, withoutMark} from 'utils/marks/changes';
 import {turnMark} from 'utils/marks/frames';
 import {freehand, signatureAt, textOn} from 'utils/marks/newMarks';
@@ -118,6 +119,21 @@ describe('the paper under the marks', () => {
     expect(paper.values.map(({text}) => text)).toEqual(['Zoë Sample', '✓']);
     expect(paper.tickBoxes).toHaveLength(1);
     app.device.pdfRenderer.drawsFieldValues = true;
+    expect((await paperOf(file)).values).toEqual([]);
+  });
+
+  test('has text that another app typed, unless the renderer draws that too', async () => {
+    const pdf = await PDFDocument.load(await fillablePdf());
+    const typed = pdf.context.obj({
+      Subtype: 'FreeText',
+      Rect: [50, 100, 200, 120],
+      Contents: PDFString.of('Ada'),
+    });
+    pdf.getPage(0).node.addAnnot(pdf.context.register(typed));
+    const file = {name: 'typed.pdf', bytes: await pdf.save()};
+    app.device.pdfRenderer.drawsFieldValues = true;
+    expect((await paperOf(file)).values).toMatchObject([{text: 'Ada'}]);
+    app.device.pdfRenderer.drawsTypedText = true;
     expect((await paperOf(file)).values).toEqual([]);
   });
 

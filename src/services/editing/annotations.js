@@ -1,3 +1,4 @@
+import {isLeftOutBy} from 'services/pdf/widgets';
 import AppError from 'utils/AppError';
 import {turnBox} from 'utils/boxes';
 import {fineFieldsAfter, hasChanges, marksAfter} from 'utils/marks/changes';
@@ -61,7 +62,10 @@ export const createAnnotations = tools => {
       }));
       return {
         picture: await pagePictures.get(page, 'full'),
-        values: pdfRenderer.drawsFieldValues ? [] : valueMarks(page, widgets),
+        values: valueMarks(
+          page,
+          widgets.filter(widget => isLeftOutBy(pdfRenderer, widget)),
+        ),
         tickBoxes: widgets
           .filter(({type, value}) => type === 'check' && !value)
           .map(({box}) => box),

@@ -1,5 +1,6 @@
 import '../pdf/polyfills';
 import {PDFDocument, PDFPage} from 'pdf-lib';
+import {isLeftOutBy} from 'services/pdf/widgets';
 import {fonts} from 'theme';
 import {groupBy} from 'utils/lists';
 import {longEdgeOf, withLongEdge} from 'utils/marks/frames';
@@ -26,8 +27,8 @@ const picturePage = ({files, pagePictures, pdfRenderer}, pdf, page) =>
     const sheet = PDFPage.create(pdf);
     sheet.setSize(size.width, size.height);
     sheet.drawImage(await pdf.embedJpg(jpeg), size);
-    const lacksValues = isPdf && !pdfRenderer.drawsFieldValues;
-    return {page, sheet, lacksValueAt: lacksValues && (() => true)};
+    const isLeftOut = widget => isLeftOutBy(pdfRenderer, widget);
+    return {page, sheet, lacksValueOf: isPdf && isLeftOut};
   });
 
 const picturePages = async (tools, pdf, pages) => {
@@ -40,13 +41,13 @@ const picturePages = async (tools, pdf, pages) => {
 
 /** Gives each copy the `values` of those fillable fields that it does not show. */
 const addMissingValues = async ({pdfs}, path, copies) => {
-  const lacking = copies.filter(({lacksValueAt}) => lacksValueAt);
+  const lacking = copies.filter(({lacksValueOf}) => lacksValueOf);
   if (lacking.length) {
     await pdfs.use(path, async reader => {
       for (const copy of lacking) {
-        const {page, lacksValueAt} = copy;
+        const {page, lacksValueOf} = copy;
         const {widgets} = await reader.contentOf(page.sourcePage, page.turn);
-        copy.values = widgets.filter(({box}) => lacksValueAt(box));
+        copy.values = widgets.filter(lacksValueOf);
       }
     });
   }

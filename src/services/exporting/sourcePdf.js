@@ -50,8 +50,9 @@ const copyAll = async (source, pdf, pages) => {
     const sheet = PDFPage.of(node, pdf.context.register(node), pdf);
     sheet.setRotation(degrees(addTurns(rotationOf(sheet), page.turn)));
     const blank = flattenAnnotations(sheet, annotations, copier, looksAreStale);
-    const lacksValueAt = blank.length > 0 && isAmong(blank, sheet);
-    copies.push({page, sheet, lacksValueAt});
+    const isBlank = blank.length > 0 && isAmong(blank, sheet);
+    const lacksValueOf = isBlank && (({box}) => isBlank(box));
+    copies.push({page, sheet, lacksValueOf});
     await breathe();
   }
 
@@ -64,7 +65,7 @@ const copyAll = async (source, pdf, pages) => {
 };
 
 /**
- * Copies pages into `pdf`, each as {page, sheet, lacksValueAt(box)}. It gives
+ * Copies pages into `pdf`, each as {page, sheet, lacksValueOf(widget)}. It gives
  * null where the original is too odd for pdf-lib, so that pictures can be used.
  */
 export const copyPages = (source, pdf, pages) =>

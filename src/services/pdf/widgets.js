@@ -45,6 +45,12 @@ const describe = annotation => {
   );
 };
 
+/** Whether the renderer's picture of a page leaves out this widget's value. */
+export const isLeftOutBy = (pdfRenderer, {name, readOnly}) =>
+  !name && readOnly
+    ? !pdfRenderer.drawsTypedText
+    : !pdfRenderer.drawsFieldValues;
+
 /**
  * The fillable fields that show on a page. Text that another app typed onto the
  * page counts as a nameless field that is filled and read-only.
