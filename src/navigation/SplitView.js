@@ -1,10 +1,11 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
-import {BackHandler, KeyboardAvoidingView, Platform} from 'react-native';
+import {BackHandler, Platform} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 import EmptyState from 'common/Message/EmptyState';
 import PrivacyNote from 'common/Message/PrivacyNote';
+import AboveKeyboard from 'common/Screen/AboveKeyboard';
 import {FormPane, Library, SearchPane, SettingsPane} from 'components';
 import useLayout from 'hooks/useLayout';
 import strings from 'localization';
@@ -16,7 +17,7 @@ const DetailPane = () => {
   const formId = useSelector(selectPaneFormId);
   const noForms = useSelector(selectLibraryIsEmpty);
   return (
-    <SafeAreaView edges={['top', 'right', 'bottom']} style={styles.detail}>
+    <SafeAreaView edges={['top', 'right']} style={styles.detail}>
       {formId ? (
         <FormPane key={formId} formId={formId} />
       ) : (
@@ -50,7 +51,7 @@ const SplitView = () => {
   );
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.panes}>
+    <AboveKeyboard style={styles.panes}>
       {rail && <Rail section={section} onChoose={setSection} />}
       {section === 'settings' ? (
         <SafeAreaView edges={[...edges, 'right']} style={styles.whole}>
@@ -71,7 +72,7 @@ const SplitView = () => {
           <DetailPane />
         </>
       )}
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 };
 

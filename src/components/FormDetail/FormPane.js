@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useWindowDimensions} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
 import Button from 'common/Button/Button';
 import IconButton from 'common/Button/IconButton';
 import {Column} from 'common/Layout/Layout';
@@ -66,7 +67,11 @@ const FormPane = ({formId, onBack}) => {
             />
           </TopBar>
           <FormBody form={form} go={go} />
-          {!wide && <BottomBar>{actions}</BottomBar>}
+          {wide ? (
+            <SafeAreaView edges={['bottom']} />
+          ) : (
+            <BottomBar>{actions}</BottomBar>
+          )}
           <FormSheets form={form} sheet={sheet} go={go} onDeleted={onBack} />
         </>
       ) : (

@@ -9,7 +9,7 @@ export default StyleSheet.create({
   stacked: {flexDirection: 'column'},
   figures: {alignItems: 'flex-start', rowGap: 6},
   besideRing: {flex: 1},
-  figure: {flexGrow: 1, flexBasis: '45%'},
+  figure: {flexGrow: 1, width: '45%'},
   disclosure: {position: 'absolute', top: -4, right: -4},
   arithmetic: {paddingTop: 12, borderTopWidth: 1, borderColor: colors.line},
   amount: {flexShrink: 0},

@@ -56,6 +56,8 @@ const DetailsFields = ({control, suggestedCategory, onTitleTyped}) => {
       />
       <TextField
         multiline
+        // iOS leaves a field that scrolls by itself under the keyboard.
+        scrollEnabled={false}
         control={control}
         name="notes"
         label={words.notes}
