@@ -70,8 +70,14 @@ test('names come out right, and the original is not changed', async () => {
   expect(Buffer.compare(kept, file.bytes)).toBe(0);
 });
 
-test('a PDF that was not touched is shared byte for byte', async () => {
-  const bytes = await fillablePdf();
+const lockedPdf = () =>
+  fs.readFileSync(`${__dirname}/../fixtures/owner-locked.pdf`);
+
+test.each([
+  ['fillable', fillablePdf],
+  ['locked', lockedPdf],
+])('a %s PDF that was not touched is shared byte for byte', async (_, make) => {
+  const bytes = await make();
   const form = await addPdf(bytes);
   expect(Buffer.compare(await app.pdfExport.build(form.id), bytes)).toBe(0);
 });
@@ -163,7 +169,7 @@ test('proofs follow the form if wished: PDFs, pictures and locked PDFs', async (
     photoFile(),
     {
       name: 'locked.pdf',
-      bytes: fs.readFileSync(`${__dirname}/../fixtures/owner-locked.pdf`),
+      bytes: lockedPdf(),
     },
   );
   await app.proofs.attach({formId: form.id}, 'files');

@@ -11,12 +11,11 @@ import {breathe} from 'utils/time';
 import {drawMarks} from './drawMarks';
 import {copyPages, OBJECTS_PER_TICK, openSource} from './sourcePdf';
 
-const isUntouched = (pages, source) =>
-  pages.length === source.getPageCount() &&
+const isUntouched = ({pdfs}, path, pages) =>
   pages.every(
     ({sourcePage, turn, marks}, at) =>
       sourcePage === at && !turn && !marks.length,
-  );
+  ) && pdfs.use(path, ({pageCount}) => pageCount === pages.length);
 
 const picturePage = ({files, pagePictures, pdfRenderer}, pdf, page) =>
   pagePictures.use(page, async picture => {
@@ -69,11 +68,15 @@ export const assemble = async (tools, title, pages) => {
     const path = tools.storage.locate(group[0].sourcePath);
     const bytes =
       group[0].kind === 'pdf_page' && (await tools.files.read(path));
-    const source = bytes && (await openSource(bytes));
     // Any rewriting would break a digital signature that the original carries.
-    if (source && groups.length === 1 && isUntouched(pages, source)) {
+    if (
+      bytes &&
+      groups.length === 1 &&
+      (await isUntouched(tools, path, pages))
+    ) {
       return {bytes, unprintable: []};
     }
+    const source = bytes && (await openSource(bytes));
     const copies =
       (source && (await copyPages(source, pdf, group))) ||
       (await picturePages(tools, pdf, group));
