@@ -1,5 +1,6 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef, useState} from 'react';
+import strings from 'localization';
 
 /**
  * Holds back every way of leaving a screen while it has `unsaved` work. While
@@ -19,6 +20,8 @@ const useLeaveGuard = unsaved => {
       allowed.current = true;
     },
     question: held && {
+      cancelLabel: strings.general.keepEditing,
+      confirmLabel: strings.general.discard,
       onConfirm: () => navigation.dispatch(held),
       onCancel: () => setHeld(null),
     },

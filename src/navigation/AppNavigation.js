@@ -18,7 +18,7 @@ const formOf = ({params}) => params?.formId;
 
 const AppNavigation = () =>
   useSelector(selectReady) ? (
-    <NavigationContainer theme={THEME}>
+    <NavigationContainer theme={THEME} documentTitle={{enabled: false}}>
       <Stack.Navigator screenOptions={{headerShown: false}}>
         <Stack.Screen name={routes.home} component={Home} />
         {Object.entries(screens).map(([name, Screen]) => (

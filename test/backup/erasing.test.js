@@ -44,6 +44,7 @@ test('a form that is being read does not come back, and the next one is read', a
 
   await app.gather(photoFile(), photoFile());
   await app.importer.addForms();
+  app.reading.wake();
   await app.reading.wake();
 
   expect(await listingOf(app.device)).toEqual(fresh);

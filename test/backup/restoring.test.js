@@ -241,6 +241,7 @@ test('pages that were unread at the export are read', async () => {
   jest.spyOn(source.reading, 'wake').mockResolvedValue();
   await source.gather(photoFile());
   const [id] = await source.importer.addForms();
+  source.reading.wake();
   app.device.recognizer.willRead('Attach a receipt for the treatment.');
   const wake = jest.spyOn(app.reading, 'wake');
 

@@ -1,5 +1,5 @@
 import {CLAIM, imageFile, pdfFile} from './support/files.js';
-import {expect, test} from './support/test.js';
+import {expect, TABLET, test} from './support/test.js';
 
 test('every next step can be finished without the editor, and undone', async ({
   app,
@@ -147,4 +147,14 @@ test('the original PDF and a picture attachment can be read in the app', async (
   await app.pick(/^Photos/, imageFile(page, 'till.jpg', 'Paid in full'));
   await app.tap(/^till\.jpg/);
   await expect.poll(widestPicture).toBe(1240);
+});
+
+test('a window that widens shows the open form beside the list', async ({
+  app,
+  page,
+}) => {
+  await app.addForm(pdfFile('claim.pdf', CLAIM));
+  await page.setViewportSize(TABLET);
+  await expect(app.tab('To Complete 1')).toBeVisible();
+  await app.expectScore(32);
 });

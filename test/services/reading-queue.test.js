@@ -21,7 +21,9 @@ const pause = () => {
 
 const startImport = async (...files) => {
   await app.gather(...files);
-  return (await app.importer.addForms('together'))[0];
+  const [formId] = await app.importer.addForms('together');
+  app.reading.wake();
+  return formId;
 };
 const statesOf = async formId =>
   (await app.forms.load(formId)).pages.map(({readState}) => readState);

@@ -84,8 +84,6 @@ const DetailsForm = ({form, justImported, onSaved}) => {
           {...guard.question}
           title={strings.details.discardTitle}
           message={strings.details.discardMessage}
-          cancelLabel={strings.general.keepEditing}
-          confirmLabel={strings.general.discard}
         />
       )}
     </>

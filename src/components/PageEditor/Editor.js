@@ -103,8 +103,6 @@ const Editor = ({form, marks, pageId, task, onLeave}) => {
           {...guard.question}
           title={strings.editor.discardTitle}
           message={strings.editor.discardMessage}
-          cancelLabel={strings.general.keepEditing}
-          confirmLabel={strings.general.discard}
         />
       )}
     </Screen>

@@ -88,8 +88,6 @@ const NewSignature = ({saved, onSaved}) => {
           {...guard.question}
           title={strings.signatures.discardTitle}
           message={strings.signatures.discardMessage}
-          cancelLabel={strings.general.keepEditing}
-          confirmLabel={strings.general.discard}
         />
       )}
     </>

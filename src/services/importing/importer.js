@@ -8,7 +8,7 @@ import {titleFromFileName} from './fileNames';
 import {mimeOf} from './sourceColumns';
 
 /** Turns the staged pages into forms: all of them, or none. */
-export const createImporter = ({db, storage, staging, reading, events}) => {
+export const createImporter = ({db, storage, staging, events}) => {
   const rowsOf = (formId, pages, storedPaths, time) => [
     db.forms.insert({
       id: formId,
@@ -56,13 +56,12 @@ export const createImporter = ({db, storage, staging, reading, events}) => {
   };
 
   return {
-    /** Gives the new forms' ids. Reading goes on in the background. */
+    /** Gives the new forms' ids. Their pages wait for the reading queue to be woken. */
     addForms: async arrangement => {
       const formIds = await staging.handOver((pages, removal) =>
         store(pages, removal, arrangement),
       );
       events.emit('changed');
-      reading.wake();
       return formIds;
     },
   };
