@@ -6,6 +6,7 @@ const MOST_PARTS = 12;
 const LOWER_PAGE = 0.5;
 const DEPTH_HIGHER_UP = 0.14;
 const SIDE_MARGIN = 0.07;
+const COLUMN_HEAD_GAP = 0.025;
 
 const isHeading = ({says, words, hits}) =>
   says.office &&
@@ -14,6 +15,16 @@ const isHeading = ({says, words, hits}) =>
 
 const asksForPapers = says =>
   (says.listTitle || says.leadIn) && (says.send || says.need);
+
+/** Right under a request for papers, it heads only the column where the office ticks them off. */
+const headsTickColumn = ({paragraph: {box}}, sentences) =>
+  sentences.some(
+    ({says, paragraph}) =>
+      says.leadIn &&
+      says.send &&
+      paragraph.box.y <= box.y &&
+      box.y - bottom(paragraph.box) < COLUMN_HEAD_GAP,
+  );
 
 // Ruled lines are not in the text, so the part's extent is judged from its heading.
 const partUnder = (heading, sentences) => {
@@ -44,6 +55,7 @@ export const findOfficeParts = sentences => {
   const parts = sentences
     .filter(isHeading)
     .slice(0, MOST_PARTS)
+    .filter(heading => !headsTickColumn(heading, sentences))
     .map(heading => partUnder(heading, sentences));
   return ({x, y, h}) => {
     const top = y + Math.min(h / 2, 0.006);

@@ -7,7 +7,7 @@ import {toRows} from './text/rows';
 import {toSentences} from './text/sentences';
 
 /** Raise this with any change to what `studyPage` finds: stored findings are then remade. */
-export const RULES_VERSION = 9;
+export const RULES_VERSION = 10;
 
 /** All the text work for one page. The result is plain JSON, made to be stored. */
 export const studyPage = ({lines, widgets = []}) => {

@@ -34,6 +34,12 @@ describe('printed fields', () => {
     ['I declare that:', []],
     ['Mail to:', []],
     ['Note:', []],
+    ['Office hours:', []],
+    ['For employers only:', []],
+    [
+      'Eligibility:\nThe scheme is open to all who have lived in the district for a year or more.',
+      [],
+    ],
     ['Plan (tick one):', []],
     ['Gender:      ☐ Female', []],
     ['Member? ___ Yes ___ No', []],

@@ -7,11 +7,13 @@ const STARTS_WITH_BLANK = new RegExp(`^[\\s$£€₹(]{0,3}${BLANK}`);
 const STARTS_WITH_BOX = new RegExp(`^(?:${BULLET})`, 'i');
 const HAS_WORD = /[a-z\u00c0-\u1fff]{2}/i;
 const LEAD_IN =
-  /\b(?:following|follows|below|that|to|at|if|are|is|must|include[sd]?|including|either|you|will|can|may|should|of|and|or|with|notes?|important|instructions?|examples?|warning|notice|attention|reminder|documents?(?: required)?|checklist|enclosures?|declaration|certification)\W*$/i;
+  /\b(?:following|follows|below|that|to|at|if|are|is|must|include[sd]?|including|either|you|will|can|may|should|of|and|or|with|notes?|important|instructions?|examples?|warning|notice|attention|reminder|documents?(?: required)?|checklist|enclosures?|declaration|certification|only|above|requirements|(?:office|opening|business) hours)\W*$/i;
 const LABEL_ENDING_LIKE_ONE = /^(?:\S+ )?(?:to|at|of|notes)\W*$/i;
 const OFFERS_CHOICES =
   /\b(?:following|tick|(?:check|select|circle|choose) (?:one|all|only|the|any))\b/i;
 const SENDS_TO = /\b(?:mail|send|return|submit|fax|email) to\W*$/i;
+const ASKS_FOR_A_FACT =
+  /\b(?:sign|date|name|please|no\b|number|address|phone|email|relationship)/i;
 const PHONE_NUMBER = /^[\d(+][\d(). -]{6}/;
 const VALUE = /\d\d|\S \S/;
 const HINT =
@@ -105,6 +107,12 @@ const headsList = (label, below) =>
   (label.split(' ').length > 3 || /^[a-z]/.test(label)) &&
   (markerOf(below.text)?.style === 'bullet' || /^\(?[1a][.)]/.test(below.text));
 
+const headsProse = (label, below) =>
+  Boolean(below) &&
+  below.text.length > LONGEST_CAPTION &&
+  !/^\(|[:_?]|\.{5}/.test(below.text) &&
+  !ASKS_FOR_A_FACT.test(label);
+
 /** A label whose blank is empty space, or a rule that is not in the text. */
 const colonField = (line, from, beside, nextRow) => {
   const [next] = beside;
@@ -121,9 +129,10 @@ const colonField = (line, from, beside, nextRow) => {
   const end = next
     ? next.box.x
     : Math.min(1, Math.max(RIGHT_MARGIN, start + 2 * NARROWEST_BLANK));
+  const below = lineBelow(box, nextRow);
   const isAnsweredElsewhere = next
     ? leavesNoBlank(beside, end - start)
-    : headsList(label, lineBelow(box, nextRow));
+    : headsList(label, below) || headsProse(label, below);
   return isAnsweredElsewhere
     ? null
     : fieldOf(

@@ -3,11 +3,12 @@ import {around, bottom, overlapX} from '../geometry';
 const WIDEST_GAP = 0.06;
 const MOST_COLUMNS = 4;
 const INDENT = 0.012;
+const ROW_HEIGHT = 0.005;
 const LONGEST_TITLE = 12;
 const LONGEST_LEAD_IN = 40;
 const LONGEST_BARE_ITEM = 24;
 
-// Nothing marks where a list stops. Doubt grows with each paragraph that names
+// Nothing marks where a list stops. Doubt grows with each row that names
 // no paper, faster when it is not even set like an item, until the list is over.
 const DOUBT = {item: 1, stray: 2.5, most: 6};
 
@@ -38,7 +39,10 @@ const isItem = (list, sentence) => {
   return (
     Boolean(marker) ||
     box.x > list.itemsAt + INDENT ||
-    (namesProof(sentence) && sentence.words.length <= LONGEST_BARE_ITEM)
+    (namesProof(sentence) && sentence.words.length <= LONGEST_BARE_ITEM) ||
+    sentence.hits.some(
+      ({role, from}) => from === 0 && (role === 'named' || role === 'paper'),
+    )
   );
 };
 
@@ -47,10 +51,10 @@ const advance = (list, sentence) => {
   const {marker, box} = sentence.paragraph;
   const head = list.heading.paragraph;
   const isAtItem = isItem(list, sentence);
+  const isNewRow = box.y - list.rowAt > ROW_HEIGHT;
+  const added = isAtItem ? DOUBT.item : DOUBT.stray;
   const doubt =
-    isAtItem && namesProof(sentence)
-      ? 0
-      : list.doubt + (isAtItem ? DOUBT.item : DOUBT.stray);
+    isAtItem && namesProof(sentence) ? 0 : list.doubt + (isNewRow ? added : 0);
   const isNextPart = marker
     ? marker === head.marker && box.x <= head.box.x + INDENT
     : sentence.says.applicantPart;
@@ -64,6 +68,7 @@ const advance = (list, sentence) => {
       ? around(list.box, box)
       : {...list.box, h: bottom(box) - list.box.y},
     itemsAt: marker ? Math.min(list.itemsAt, box.x) : list.itemsAt,
+    rowAt: box.y,
     isAtItem,
     doubt,
   };
@@ -115,6 +120,7 @@ export const findHeadings = sentences => {
         heading: sentence,
         box: paragraph.box,
         itemsAt: Infinity,
+        rowAt: paragraph.box.y,
         doubt: 0,
       };
       lists = [

@@ -63,13 +63,17 @@ const isInRefusedList = ({sentence, heading}) =>
       heading.words.length - to <= REFUSAL_REACH / 2,
   );
 
+const isPaperItself = (hit, {words, hits}) =>
+  words[hit.from].stem === 'proof' ||
+  hits.some(
+    ({role, from, to}) =>
+      (role === 'send' && from === hit.from) ||
+      (role === 'copy' && to < hit.from && words[to].stem === 'of'),
+  );
+
 /** "Passport or NRIC number" asks for a number, not for either paper. */
 const asksForDetail = ({hit, sentence}) => {
-  if (
-    hit.role === 'act' ||
-    sentence.words[hit.from].stem === 'proof' ||
-    sentence.hits.some(cue => cue.role === 'send' && cue.from === hit.from)
-  ) {
+  if (hit.role === 'act' || isPaperItself(hit, sentence)) {
     return false;
   }
   let last = hit;

@@ -96,7 +96,7 @@ export const EXCEPTIONS = {
 
   refuseNext: [
     `not|never|dont to? ${SEND}|accept|require|need`,
-    `not|dont need|have|required|necessary to ${SEND}|sign|pay`,
+    `not|dont need|have|required|necessary to ${SEND}|sign|pay|be`,
     'no need to|for',
     'cannot|cant accept',
     'no .. is|are? required|needed|necessary',
@@ -145,6 +145,7 @@ export const EXCEPTIONS = {
     'i|we will|may be required',
     'i|we agree that',
     'if|when|once hired',
+    'may|might require additional|further|other',
   ],
 
   boilerplate: [
@@ -198,6 +199,7 @@ export const EXCEPTIONS = {
     'payment|check|cheque will|shall be made|issued|sent|mailed|paid|deposited|credited',
     'payment .. to you|me',
     'check .. bank statement',
+    'check ... name and address',
     'void|voided',
     'direct deposit',
     'late fee',

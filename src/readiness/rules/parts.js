@@ -6,7 +6,7 @@ export const PARTS = {
     'for .. office|official|staff|internal|agency|department|bank|admin|administrative|branch|treasurer use',
     '^ for .. use only',
     '^ office|official use',
-    '^ for the? office|official|staff only|purpose',
+    '^ for the? . office|official|staff only|purpose',
     'do not write|complete|fill below|in this .. line|space|area|box|section',
     'completed|filled in|up|out? by the? office|staff|bank|branch|clerk',
   ],

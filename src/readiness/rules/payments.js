@@ -48,7 +48,7 @@ export const PAYMENTS = {
     'include|enclose|submit|send|remit|attach|mail a|the|your|all|any? . fee|deposit|dues',
     'fee|dues|deposit .. must accompany',
     'fee|dues|deposit is|are? enclosed|attached',
-    'fee|dues|deposit|payment .. due|required|payable with|at .. application|registration|form|submission',
+    'fee|dues|deposit|payment ... due|required|payable with|at|on|upon .. application|registration|form|submission',
     'make|write all|your|a|the|out? check|cheque .. to|payable',
     'check|cheque .. made out to',
     'check|cheque should|must|can|may|to be made to',

@@ -13,8 +13,16 @@ const BREAK = new RegExp(
 );
 const ABBREVIATION =
   /(?:^|[\s(./])(?:[a-z]|no|nos|dr|mr|mrs|ms|st|rs|viz|incl|govt|inc|ltd|dept|approx|ex|eg|ie|cert|reg|tel|ph|mob|apt|acct|exp|amt|soc|sec|lic|sl|sr|ref)$/i;
+const ETC_IN_BRACKETS = /^etc\.\)/i;
 const GOES_ON_AFTER_BLANK =
   /^\s?(?:[,)]|(?:is|are|for|and|to|as|in|has|have|hereby|payable|made|being|must|will|enclosed|permission)\b)/i;
+
+const endsSentence = (text, at) =>
+  text[at] !== '.' ||
+  !(
+    ABBREVIATION.test(text.slice(Math.max(0, at - 8), at)) ||
+    ETC_IN_BRACKETS.test(text.slice(at - 3, at + 2))
+  );
 
 /** Where a text's sentences start and end. Bullets and blanks part them too. */
 export const splitSentences = text => {
@@ -44,11 +52,7 @@ export const splitSentences = text => {
       if (!GOES_ON_AFTER_BLANK.test(text.slice(to, to + 14))) {
         close(from, to, true);
       }
-    } else if (
-      match[3] &&
-      (text[from] !== '.' ||
-        !ABBREVIATION.test(text.slice(Math.max(0, from - 8), from)))
-    ) {
+    } else if (match[3] && endsSentence(text, from)) {
       close(to, to, false);
     }
   }

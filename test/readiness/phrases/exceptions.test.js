@@ -1,6 +1,7 @@
 import {table} from './table';
 
 table('refusals', [
+  ['This form is not required to be notarized.', ''],
   ['Do not attach receipts.', ''],
   ["Please don't send your passport.", ''],
   ['You do not need to provide proof of address.', ''],
@@ -16,6 +17,7 @@ table('refusals', [
 ]);
 
 table('other meanings', [
+  ['Bring a check that has your name and address.', ''],
   ['Date of receipt: ________', ''],
   ['We reply within ten days of receipt.', ''],
   ['I am in receipt of a pension.', ''],
@@ -40,6 +42,7 @@ table('other meanings', [
 ]);
 
 table('spare sheets, later stages and small print', [
+  ['The school may require additional evidence.', ''],
   ['Attach additional pages if necessary.', ''],
   ['If you need more room, attach a sheet.', ''],
   ['We may ask you to provide proof of identity.', 'id'],

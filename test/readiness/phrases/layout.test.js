@@ -1,6 +1,8 @@
 import {table} from './table';
 
 table('lists', [
+  [`Checklist\n\nPassport ${'or the like '.repeat(9)}`, 'id papers'],
+  ['Documents required\nFire      Theft      Flood\n\nPassport', 'id papers'],
   ['Send the papers as follows.\n• Passport', 'id papers'],
   ['Send those listed below.\n• Passport', 'id papers'],
   ['Send the items below.\n• Passport', 'id papers'],
@@ -24,6 +26,8 @@ table('slips of OCR', [
 ]);
 
 table('office parts', [
+  ['For issuing office only\nPhoto ID seen', ''],
+  ['Please attach the following:\nFor office use\n• Passport', 'id papers'],
   [
     'Office use only\nFee paid: ________\n\nDocuments required\n• Passport',
     'id papers',

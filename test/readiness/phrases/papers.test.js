@@ -1,6 +1,7 @@
 import {table} from './table';
 
 table('identity papers', [
+  ['Include a copy of your passport* Date of birth:', 'id papers'],
   ['ID and address proof', 'id address'],
   ['Bring two forms of identification.', 'id papers'],
   ['Proof of age and identity', 'id papers'],

@@ -2,6 +2,7 @@ import {predicted} from '../support';
 import {REST_OF_PAGE, table} from './table';
 
 table('fees and proofs of payment', [
+  ['The fee for all new pupils is payable on registration.', 'payment'],
   ['Email your proof of payment to the secretary.', 'payment papers'],
   ['Attach the bank challan.', 'payment papers'],
   ['Cheques should be made payable to the club.', 'payment'],

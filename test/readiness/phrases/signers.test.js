@@ -1,6 +1,7 @@
 import {table} from './table';
 
 table('parents and guardians', [
+  ['Care giver signature', 'guardian'],
   ["Parent's signature ________", 'guardian'],
   ['Signature of Father / Mother / Guardian', 'guardian'],
   ['Signed (parent/carer): ________', 'guardian'],
@@ -66,6 +67,12 @@ table('parents and guardians', [
 ]);
 
 table('other signers and signed papers', [
+  ['Send signed landlord permission.', 'papers signed'],
+  ['Signature of member reference', 'signed'],
+  [
+    'Send pay stubs (wages, tips, etc.) or a signed statement.',
+    'papers signed',
+  ],
   ['Initial every page.', 'signed'],
   ['All pages must be signed.', 'signed'],
   ["Physician's signature: ________", 'signed'],
