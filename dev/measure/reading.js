@@ -49,7 +49,7 @@ const peakOf = async work => {
 
 export const peakMemory = async bytes => {
   const {events} = await started;
-  return {
+  return medians(3, async () => ({
     bare: await peakOf(sample =>
       readBare(bytes, number => number % 10 === 0 && sample()),
     ),
@@ -58,5 +58,5 @@ export const peakMemory = async bytes => {
       await throughApp(bytes);
       events.off('changed', sample);
     }),
-  };
+  }));
 };
