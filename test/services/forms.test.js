@@ -63,6 +63,17 @@ describe('details', () => {
     expect([...(await reload()).title]).toHaveLength(120);
   });
 
+  test.each(['\n', '\r\n', '\r', '\u2028'])(
+    'lines of notes that end in %j are read apart',
+    async end => {
+      await save({notes: `Bring a utility bill${end}Do not send originals`});
+      expect((await reload()).predictions[1]).toMatchObject({
+        kind: 'proof_of_address',
+        triggerText: 'Bring a utility bill',
+      });
+    },
+  );
+
   test('the check runs again on what the notes say', async () => {
     await save({notes: 'You must bring a utility bill.'});
     expect(kindsOf(await reload())).toContain('proof_of_address');

@@ -22,7 +22,8 @@ export default {
     provided_elsewhere: 'You marked this as provided outside the app.',
   },
   title: 'May still be needed',
-  noneFound: 'We found no requests for proofs in the pages we could read.',
+  noneFound:
+    'We found no requests for proofs in the pages we could read. The check knows English wording only.',
   waiting: 'Anything the form asks for appears here once it is read.',
   whereAsked: 'Here is where the form asks for it.',
   byCategory: category => `${category} forms often need one.`,

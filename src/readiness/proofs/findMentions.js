@@ -158,6 +158,6 @@ export const findMentions = sentences => {
 /** The proofs that a title or the notes mention. */
 export const findTypedMentions = typed =>
   typed
-    .split('\n')
+    .split(/[\n\r\u2028\u2029]/)
     .flatMap(text => toSentences({text, spans: []}))
     .flatMap(sentence => mentionsIn(sentence, undefined, describePage([])));
