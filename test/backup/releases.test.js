@@ -25,6 +25,12 @@ const expectEveryFormToWork = async app => {
   }
 };
 
+const schemaOf = async device => {
+  await startApp(device);
+  const connection = await device.database.open();
+  return connection.all('SELECT name, sql FROM sqlite_schema ORDER BY name');
+};
+
 describe.each(fs.readdirSync(RELEASES).filter(Number))(
   'release %s',
   release => {
@@ -53,6 +59,13 @@ describe.each(fs.readdirSync(RELEASES).filter(Number))(
       expect(await connection.all('PRAGMA integrity_check')).toEqual([
         {integrity_check: 'ok'},
       ]);
+    });
+
+    test('its migrated schema is that of a fresh install', async () => {
+      const database = await databaseFrom(read('readyleaf.sqlite'));
+      expect(await schemaOf({...createDevice(), database})).toEqual(
+        await schemaOf(createDevice()),
+      );
     });
 
     test('its backup restores whole', async () => {
