@@ -76,6 +76,13 @@ test('a page that throws fails alone', async () => {
   });
 });
 
+test('a page that the rules cannot study fails alone', async () => {
+  app.recognizer.willRead(CLAIM);
+  jest.spyOn(app.textReader, 'read').mockResolvedValueOnce({lines: [null]});
+  const form = await app.addForm(...PHOTOS);
+  expect(await statesOf(form.id)).toEqual(['unclear', 'read', 'read']);
+});
+
 test('a page that hangs fails alone', async () => {
   const {reached, reading} = pause();
   app.recognizer.willRead(CLAIM, reading, CLAIM);

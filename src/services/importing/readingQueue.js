@@ -16,6 +16,8 @@ const nothingRead = ({width, height}) => ({
   height,
 });
 
+const studied = (page, reading) => ({page, reading, findings: study(reading)});
+
 const withinTime = work =>
   new Promise((resolve, reject) => {
     const timer = setTimeout(reject, PAGE_TIMEOUT_MS, new Error('Timed out'));
@@ -41,16 +43,16 @@ export const createReadingQueue = tools => {
 
   const read = async page => {
     if (page.readAttempts > MAX_ATTEMPTS) {
-      return nothingRead(page);
+      return studied(page, nothingRead(page));
     }
     try {
-      return await withinTime(textReader.read(page));
+      return studied(page, await withinTime(textReader.read(page)));
     } catch (error) {
       if (error?.code === 'storageFull') {
         throw error;
       }
       await textReader.close();
-      return nothingRead(page);
+      return studied(page, nothingRead(page));
     }
   };
 
@@ -59,8 +61,7 @@ export const createReadingQueue = tools => {
     const pause = createPacer();
     try {
       for (const page of pages) {
-        const reading = await read(page);
-        store.add({page, reading, findings: study(reading)});
+        store.add(await read(page));
         await pause();
         if (outdated || store.hasFailed()) {
           break;
