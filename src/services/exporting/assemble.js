@@ -1,5 +1,6 @@
 import '../pdf/polyfills';
 import {PDFDocument, PDFPage} from 'pdf-lib';
+import {isWholePdf} from 'services/pdf/wholePdf';
 import {isLeftOutBy} from 'services/pdf/widgets';
 import {fonts} from 'theme';
 import {groupBy} from 'utils/lists';
@@ -12,10 +13,7 @@ import {drawMarks} from './drawMarks';
 import {copyPages, OBJECTS_PER_TICK, openSource} from './sourcePdf';
 
 const isUntouched = ({pdfs}, path, pages) =>
-  pages.every(
-    ({sourcePage, turn, marks}, at) =>
-      sourcePage === at && !turn && !marks.length,
-  ) && pdfs.use(path, ({pageCount}) => pageCount === pages.length);
+  pages.every(({marks}) => !marks.length) && isWholePdf(pdfs, path, pages);
 
 const picturePage = ({files, pagePictures, pdfRenderer}, pdf, page) =>
   pagePictures.use(page, async picture => {

@@ -3,13 +3,14 @@ import {groupBy} from 'utils/lists';
 import {now} from 'utils/time';
 import {attachmentName} from '../importing/fileNames';
 import {mimeOf} from '../importing/sourceColumns';
+import {isWholePdf} from '../pdf/wholePdf';
 
 export const createProofs = ({
   db,
   files,
   storage,
   formChanges,
-  inspector,
+  pdfs,
   intake,
   staging,
   pagePictures,
@@ -41,17 +42,11 @@ export const createProofs = ({
     return {added, statements};
   };
 
-  const isWholePdf = async (pages, path) =>
-    pages.every(
-      ({kind, sourcePage, turn}, at) =>
-        kind === 'pdf_page' && sourcePage === at && !turn,
-    ) && (await inspector.inspect(path))[0].pageCount === pages.length;
-
   // Pages that the user took out of a PDF must not travel with it, so a
   // changed PDF is attached as pictures of the pages that are left.
   const partsOf = async (pages, folder) => {
     const original = storage.locate(pages[0].sourcePath);
-    if (await isWholePdf(pages, original)) {
+    if (await isWholePdf(pdfs, original, pages)) {
       return [{path: original, mime: mimeOf(pages[0])}];
     }
     const parts = [];
