@@ -6,7 +6,12 @@ export const clamp = (value, low, high) => {
   return Math.min(Math.max(value, low), high);
 };
 
+// Boxes are stored, and four places are finer than a pixel.
+export const round = value => Math.round(value * 1e4) / 1e4 + 0;
+
 export const addTurns = (first, second) => (first + second + 360) % 360;
+
+export const reverseTurn = turn => addTurns(0, -turn);
 
 export const turnSize = ({width, height}, turn) =>
   turn % 180 ? {width: height, height: width} : {width, height};

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import {openFields} from 'readiness';
 import {showing, withinLimits, zoomedAt} from 'common/Zoomable/camera';
-import {turnBox, turnSize} from 'utils/boxes';
-import {holds, reverseTurn, turnMark} from 'utils/marks/frames';
+import {reverseTurn, turnBox, turnSize} from 'utils/boxes';
+import {holds, turnMark} from 'utils/marks/frames';
 import {dragged, findAt, gripsOf, scaled} from 'utils/marks/handling';
 import {widthOf, wrap} from 'utils/marks/lettering';
 import {inkOn, lookOf} from 'utils/marks/looks';

@@ -1,5 +1,5 @@
 import {RULES_VERSION, studyPage} from 'readiness';
-import {addTurns, turnBox} from 'utils/boxes';
+import {reverseTurn, turnBox} from 'utils/boxes';
 
 /** What the rules find in a page's lines and fillable fields. */
 export const study = ({lines, widgets}) => ({
@@ -11,7 +11,7 @@ export const study = ({lines, widgets}) => ({
 export const asShown = (findings, textTurn) =>
   textTurn
     ? JSON.parse(JSON.stringify(findings), (key, value) =>
-        value?.w === undefined ? value : turnBox(value, addTurns(0, -textTurn)),
+        value?.w === undefined ? value : turnBox(value, reverseTurn(textTurn)),
       )
     : findings;
 

@@ -1,8 +1,7 @@
 import {isLeftOutBy} from 'services/pdf/widgets';
 import AppError from 'utils/AppError';
-import {turnBox} from 'utils/boxes';
+import {reverseTurn, turnBox} from 'utils/boxes';
 import {fineFieldsAfter, hasChanges, marksAfter} from 'utils/marks/changes';
-import {reverseTurn} from 'utils/marks/frames';
 import {valueMarks} from 'utils/marks/newMarks';
 import {now} from 'utils/time';
 import {placesToSign} from './placesToSign';

@@ -1,4 +1,5 @@
-import {frameOf, reverseTurn} from 'utils/marks/frames';
+import {reverseTurn} from 'utils/boxes';
+import {frameOf} from 'utils/marks/frames';
 
 /** A PDF rectangle may name any two opposite corners. */
 export const boxAround = points => {

@@ -1,5 +1,6 @@
 import AppError from 'utils/AppError';
-import {addTurns, turnBox, turnSize} from 'utils/boxes';
+import {addTurns, turnSize} from 'utils/boxes';
+import {turnMark} from 'utils/marks/frames';
 import {sourceColumns} from '../importing/sourceColumns';
 import {swapPages} from './pageOrder';
 
@@ -35,10 +36,7 @@ export const createPages = ({db, storage, formChanges, intake, reading}) => {
         ...(page.readState === 'unclear' && UNREAD),
       }),
       (await db.annotations.boxesOfPage(page.id)).map(mark =>
-        db.annotations.update(mark.id, {
-          ...turnBox(mark, 90),
-          turn: addTurns(mark.turn, 90),
-        }),
+        db.annotations.update(mark.id, turnMark(mark, 90)),
       ),
     ],
   });

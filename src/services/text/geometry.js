@@ -1,7 +1,4 @@
-import {clamp, turnBox} from 'utils/boxes';
-
-// Boxes are stored, and four places are finer than a pixel.
-export const round = value => Math.round(value * 1e4) / 1e4 + 0;
+import {clamp, round, turnBox} from 'utils/boxes';
 
 export const radiansOf = degrees => (degrees * Math.PI) / 180;
 
@@ -16,19 +13,6 @@ export const sumOf = (items, measure) =>
   items.reduce((sum, item) => sum + measure(item), 0);
 
 export const lengthOf = runs => sumOf(runs, run => run.text.length);
-
-export const groupBy = (items, keyOf) => {
-  const groups = new Map();
-  items.forEach(item => {
-    const key = keyOf(item);
-    if (groups.has(key)) {
-      groups.get(key).push(item);
-    } else {
-      groups.set(key, [item]);
-    }
-  });
-  return Array.from(groups.values());
-};
 
 /** The box between two corners, in 0-1 of a page and cut off at its edges. */
 export const boxWithin = ({width, height}, x0, y0, x1, y1) => {

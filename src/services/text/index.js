@@ -1,5 +1,6 @@
+import {round} from 'utils/boxes';
 import {isDark} from './darkness';
-import {round, turnStoredBox} from './geometry';
+import {turnStoredBox} from './geometry';
 import {layOut, uprightTurnOf} from './layout';
 import {pageText} from './pageText';
 import {confidenceOf, recognizeRuns} from './recognition';

@@ -1,14 +1,13 @@
 // A run is text as it lies on the page: {text, x, y, length, size, angle}, with
 // its middle at x, y. Both a PDF's text layer and the recognizer give runs.
-import {addTurns} from 'utils/boxes';
+import {groupBy} from 'utils/lists';
+import {reverseTurn, round} from 'utils/boxes';
 import {
   boxWithin,
-  groupBy,
   lengthOf,
   nearestTurn,
   quantile,
   radiansOf,
-  round,
   turnStoredBox,
 } from './geometry';
 import {buildLines} from './lines';
@@ -28,7 +27,7 @@ export const uprightTurnOf = runs => {
   // Japanese set in columns runs down an upright page.
   const [main] = byDirection(runs.filter(run => !run.vertical));
   return main && lengthOf(main) >= CLEAR_MAJORITY * lengthOf(runs)
-    ? addTurns(0, -nearestTurn(main[0].angle))
+    ? reverseTurn(nearestTurn(main[0].angle))
     : 0;
 };
 

@@ -1,4 +1,4 @@
-import {addTurns, turnBox} from 'utils/boxes';
+import {addTurns, reverseTurn, turnBox} from 'utils/boxes';
 import {lengthOf, sumOf} from './geometry';
 import {uprightTurnOf} from './layout';
 import {runsOfRecognized} from './recognizedRuns';
@@ -24,7 +24,7 @@ const isGoodRead = runs => hasSureText(runs) && confidenceOf(runs) >= GOOD_READ;
 const turnBack = (run, turned, turn, picture) => {
   const {x, y} = turnBox(
     {x: run.x / turned.width, y: run.y / turned.height, w: 0, h: 0},
-    addTurns(0, -turn),
+    reverseTurn(turn),
   );
   return {
     ...run,

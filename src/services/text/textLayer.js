@@ -1,4 +1,5 @@
-import {groupBy, lengthOf} from './geometry';
+import {groupBy} from 'utils/lists';
+import {lengthOf} from './geometry';
 import {isGibberish} from './gibberish';
 import {cleanText, isSymbolFont, symbolFor} from './symbols';
 

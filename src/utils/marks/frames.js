@@ -1,7 +1,7 @@
 // A mark's box is in 0-1 of the page as it is shown, and its content is turned
 // by `turn` inside that box. A `page` here is any {width, height}: lengths come
 // back in its units, so the screen and the exported PDF share this geometry.
-import {addTurns, clamp, turnBox, turnSize} from '../boxes';
+import {addTurns, clamp, reverseTurn, turnBox, turnSize} from '../boxes';
 
 export const longEdgeOf = ({width, height}) => Math.max(width, height);
 
@@ -32,8 +32,6 @@ export const holds = (box, {x, y}, slack = 0) => {
     y <= box.y + box.h + slack
   );
 };
-
-export const reverseTurn = turn => addTurns(0, -turn);
 
 export const turnPoint = (point, turn) => {
   const {x, y} = turnBox({...point, w: 0, h: 0}, turn);

@@ -1,5 +1,5 @@
 // Finding, moving and resizing marks. Points and moves are in 0-1 of the page.
-import {clamp} from '../boxes';
+import {clamp, reverseTurn} from '../boxes';
 import {
   centreOf,
   frameOf,
@@ -7,7 +7,6 @@ import {
   keepOnPage,
   longEdgeOf,
   reshape,
-  reverseTurn,
   toUnits,
   turnPoint,
 } from './frames';

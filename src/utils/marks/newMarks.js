@@ -1,7 +1,7 @@
 // Points are in 0-1 of the page as it is shown.
 import {v4 as uuid} from 'uuid';
-import {clamp} from '../boxes';
-import {reshape, reverseTurn, toShares, withLongEdge} from './frames';
+import {clamp, reverseTurn} from '../boxes';
+import {reshape, toShares, withLongEdge} from './frames';
 import {inkOn, MARKER, POINT} from './looks';
 import {boxStrokes, scaleStrokes} from './strokes';
 import {

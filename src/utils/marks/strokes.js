@@ -1,6 +1,5 @@
 // A stroke is a list of [x, y] points. Stored strokes are in 0-1 of their own box.
-
-const round = value => Math.round(value * 1e4) / 1e4;
+import {clamp, round} from '../boxes';
 
 const between = ([x1, y1], [x2, y2], share) => [
   x1 + (x2 - x1) * share,
@@ -53,7 +52,7 @@ export const svgPathOf = strokes =>
 const distanceToSegment = ({x, y}, from, to) => {
   const [dx, dy] = [to[0] - from[0], to[1] - from[1]];
   const along = ((x - from[0]) * dx + (y - from[1]) * dy) / (dx * dx + dy * dy);
-  const nearest = between(from, to, Math.min(1, Math.max(0, along || 0)));
+  const nearest = between(from, to, clamp(along || 0, 0, 1));
   return Math.hypot(x - nearest[0], y - nearest[1]);
 };
 
