@@ -10,7 +10,7 @@ import {
   withSegment,
 } from '../fixtures/images';
 import {fixture, makePdf} from '../fixtures/pdfs';
-import {setUp} from './setUp';
+import {fillStorageAt, setUp} from './setUp';
 
 const onePage = () => makePdf(({write}) => write('A form'));
 const pages = count => makePdf(...Array(count).fill(() => {}));
@@ -205,14 +205,8 @@ describe('a scrolling screenshot', () => {
   test.each([1, 2, 3, 4, 8, 10])(
     'leaves nothing when storage is full at write %i',
     async failing => {
-      const {write} = app.files;
-      let writes = 0;
-      app.files.write = (...args) =>
-        ++writes === failing
-          ? Promise.reject(new Error('ENOSPC'))
-          : write(...args);
       // The first write stores the screenshot itself.
-      writes--;
+      fillStorageAt(app.files, failing + 1);
       await expect(app.inspect(screenshot())).rejects.toMatchObject({
         code: 'storageFull',
       });

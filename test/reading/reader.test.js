@@ -1,6 +1,6 @@
 import {breathe} from 'utils/time';
 import {makePdf} from '../fixtures/pdfs';
-import {setUp} from './setUp';
+import {fillStorageAt, setUp} from './setUp';
 
 const MEGABYTE = 1024 * 1024;
 
@@ -105,12 +105,7 @@ test.each([1, 2, 3])(
   async failing => {
     const page = await app.store(makePdf(({scan}) => scan()));
     app.recognizer.willRead('', 'Attach a copy of your photo ID and receipt');
-    const {write} = app.files;
-    let writes = 0;
-    app.files.write = (...args) =>
-      ++writes === failing
-        ? Promise.reject(new Error('ENOSPC'))
-        : write(...args);
+    fillStorageAt(app.files, failing);
     await expect(app.reader.read(page)).rejects.toMatchObject({
       code: 'storageFull',
     });

@@ -44,3 +44,11 @@ export const setUp = () => {
       reader.read(await store(bytes, row)).finally(reader.close),
   };
 };
+
+/** Makes write number `failing`, counted from now, find the storage full. */
+export const fillStorageAt = (files, failing) => {
+  const {write} = files;
+  let writes = 0;
+  files.write = (...args) =>
+    ++writes === failing ? Promise.reject(new Error('ENOSPC')) : write(...args);
+};
